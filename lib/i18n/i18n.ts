@@ -1,0 +1,33 @@
+import './plural-rules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import type { Language } from '@/core/settings/settings';
+import { CATALOGUES } from '@/locales/catalogues';
+import english from '@/locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  // React and the notification APIs show text as text.
+  interpolation: { escapeValue: false },
+});
+
+/** For text outside components, such as notifications. Components call `useTranslation`. */
+export const t = i18next.t;
+
+export async function switchLanguage(language: Language): Promise<void> {
+  const load = CATALOGUES[language];
+  if (!load || i18next.language === language) return;
+  i18next.addResourceBundle(language, 'translation', (await load()).default);
+  await i18next.changeLanguage(language);
+}

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Activity } from '@/core/sessions/session';
+import type { CentiCelsius } from '@/core/temperature';
+import type { PlanFormRoutes, PlansTabRoutes } from '@/lib/plans/plan-routes';
+
+export type TodayTabRoutes = { Today: undefined; Settings: undefined };
+
+export type TabRoutes = {
+  TodayTab: NavigatorScreenParams<TodayTabRoutes> | undefined;
+  PlansTab: NavigatorScreenParams<PlansTabRoutes> | undefined;
+};
+
+/** Forms, pickers and the running timer. They cover the tab bar. */
+export type RootRoutes = PlanFormRoutes & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** With `planId`, the target is that plan's and follows the water temperature. */
+  Timer: { activity?: Activity; planId?: string } | undefined;
+  /** Edits the session `id`, saves the finished `run`, or logs a new session from the other values. */
+  Log:
+    | {
+        id?: string;
+        run?: string;
+        activity?: Activity;
+        durationSec?: number;
+        waterTemp?: CentiCelsius;
+      }
+    | undefined;
+  Safety: undefined;
+};
+
+export type Routes = RootRoutes & TabRoutes & TodayTabRoutes & PlansTabRoutes;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

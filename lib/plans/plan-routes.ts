@@ -1,0 +1,3 @@
+export type PlansTabRoutes = { Plans: undefined };
+
+export type PlanFormRoutes = { PlanSetup: { preset?: string } | undefined };

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+
+import type { Settings } from '@/core/settings/settings';
+import { transact } from '@/db/connection';
+import { profiles } from '@/db/schema/profiles';
+import { activeProfileId, loadProfile, useProfile } from '@/lib/profiles/active-profile';
+import { recordChanges } from '@/lib/sync/record-changes';
+
+/** A person has one settings record, synced under this id. */
+export const SETTINGS_ID = 'settings';
+
+export function currentSettings(): Settings {
+  return useProfile.getState().settings;
+}
+
+export function useSettings(): Settings {
+  return useProfile((profile) => profile.settings);
+}
+
+export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+  const profileId = activeProfileId();
+  const isOwner = eq(profiles.id, profileId);
+  await transact(async (tx) => {
+    // Merged with the stored row, which a change just before this one may have moved on.
+    const stored = await tx.select().from(profiles).where(isOwner).get();
+    const settings = { ...currentSettings(), ...stored?.settings, ...changes };
+    await tx.update(profiles).set({ settings }).where(isOwner);
+    await recordChanges(tx, { profileId, kind: 'settings', ids: [SETTINGS_ID] });
+  });
+  await loadProfile();
+}
