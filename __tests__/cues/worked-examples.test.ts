@@ -93,15 +93,18 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     expect(heard()).toEqual(['halfway 60', 'times_up 120']);
   });
 
-  test.each([59.4, 59.9, 59.999, 60, 60.1])('being locked at %d, halfway sounds once', async (at) => {
-    await begin();
-    await until(at);
-    lock();
-    await until(90);
-    await unlock();
-    await until(100);
-    expect(heard()).toEqual(['halfway 60']);
-  });
+  test.each([59.4, 59.9, 59.999, 60, 60.1])(
+    'being locked at %d, halfway sounds once',
+    async (at) => {
+      await begin();
+      await until(at);
+      lock();
+      await until(90);
+      await unlock();
+      await until(100);
+      expect(heard()).toEqual(['halfway 60']);
+    },
+  );
 
   test('Finish at 170 is 2:50, with no question and no reminder', async () => {
     await begin();

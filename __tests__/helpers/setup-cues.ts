@@ -8,7 +8,7 @@ jest.mock('expo-audio', () => require('./phone/fake-audio'));
 jest.mock('expo-haptics', () => {
   const feel = async (style = 'selection') => void mockSystem.haptics.push(style);
   return {
-    ...jest.requireActual('expo-haptics/build/Haptics.types'),
+    ...jest.requireActual('expo-haptics'),
     impactAsync: feel,
     notificationAsync: feel,
     selectionAsync: feel,

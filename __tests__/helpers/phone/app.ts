@@ -1,3 +1,4 @@
+import '@/__tests__/helpers/setup-cues';
 import { defaultSetup, type Setup } from '@/core/timer/setup';
 
 import { pass, takeOverClock } from './clock';
@@ -75,7 +76,10 @@ export async function launch(appState: 'active' | 'background' = 'active') {
 }
 
 /** Switches on a phone that keeps its own time, with the app open. */
-export async function switchOn(os: 'ios' | 'android', settings: Partial<typeof phone.settings> = {}) {
+export async function switchOn(
+  os: 'ios' | 'android',
+  settings: Partial<typeof phone.settings> = {},
+) {
   phone.reset(os);
   Object.assign(phone.settings, settings);
   takeOverClock(BEGIN_AT);

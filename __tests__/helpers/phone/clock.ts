@@ -48,7 +48,7 @@ function takeNextEvent(until: number) {
 
 /** Under any other clock, such as jest's, delivers what has fallen due since the last look. */
 export function catchUp() {
-  if (Date.now !== ownNow) for (let next; (next = takeNextEvent(Date.now())); ) next.run(next.at);
+  if (Date.now !== ownNow) for (let next; (next = takeNextEvent(Date.now()));) next.run(next.at);
 }
 
 const ownNow = () => now;

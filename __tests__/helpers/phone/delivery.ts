@@ -72,7 +72,9 @@ function setAlarm(request, at: number, byWallClock: boolean) {
 function scheduleOnIos(request) {
   const { type, seconds, date } = request.trigger;
   const at =
-    type === 'date' ? Math.floor(Number(date) / 1000) * 1000 : Date.now() + Math.round(seconds * 1000);
+    type === 'date'
+      ? Math.floor(Number(date) / 1000) * 1000
+      : Date.now() + Math.round(seconds * 1000);
   if (!(at > Date.now())) throw new Error('time interval must be greater than 0');
   setAlarm(request, at, false);
   const soonestFirst = [...system.pending.values()].sort((a, b) => a.alarm.at - b.alarm.at);
