@@ -10,6 +10,9 @@ type Sound = {
   queued?: { source: AudioBufferSourceNode; startTime: number };
 };
 
+/** The two clocks never agree exactly, so a sound that is only just due is still played. */
+const LATEST_START_MS = 500;
+
 const sounds = new Map<string, Sound>();
 const buffers = new Map<CueKind, Promise<AudioBuffer>>();
 const stateListeners = new Set<() => void>();
@@ -35,7 +38,7 @@ function queue(audio: AudioContext, id: string, sound: Sound): void {
 function requeue(audio: AudioContext): void {
   for (const [id, sound] of sounds) {
     if (sound.queued && sound.queued.startTime <= audio.currentTime) continue;
-    if (sound.at > Date.now()) queue(audio, id, sound);
+    if (sound.at + LATEST_START_MS > Date.now()) queue(audio, id, sound);
     else cancelSound(id);
   }
 }
