@@ -1,60 +1,47 @@
+import '@/__tests__/helpers/setup-lock-screen';
+import { BEGIN_AT } from '@/__tests__/helpers/phone/app';
+import { pass, takeOverClock } from '@/__tests__/helpers/phone/clock';
+import { phone } from '@/__tests__/helpers/phone/phone';
+import { system } from '@/__tests__/helpers/phone/system';
 import { defaultSetup } from '@/core/timer/setup';
 
-/** 08:00:00 in Oslo. */
-export const BEGIN = Date.parse('2027-01-06T07:00:00Z');
-
-/** Lets every pending promise finish. */
-export const settle = () => jest.advanceTimersByTimeAsync(0);
-export const goTo = (seconds) => jest.advanceTimersByTimeAsync(BEGIN + seconds * 1000 - Date.now());
-
-beforeEach(() => jest.useFakeTimers({ now: BEGIN }));
-afterEach(() => jest.useRealTimers());
-
-/** A new process with nothing in memory, as after a kill. Only the start-up import has run. */
-export function newProcess(os) {
-  jest.resetModules();
-  const { AppState, Platform } = require('react-native');
-  const listeners = new Set<(state) => void>();
-  Platform.OS = os;
-  AppState.currentState = 'background';
-  AppState.addEventListener = (_event, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  };
-  require('@/lib/lock-screen/background-task');
-
-  return async function moveTo(state) {
-    AppState.currentState = state;
-    listeners.forEach((listener) => listener(state));
-    await settle();
-  };
+export function onPhone(os) {
+  beforeEach(() => {
+    phone.reset(os);
+    takeOverClock(BEGIN_AT);
+  });
 }
 
-/** Opens the app in a new process, with the lock screen following its run. */
-export async function launch(os) {
-  const moveTo = newProcess(os);
-  await moveTo('active');
+/** Kills the app and gives it a new process, in which only the start-up import has run. */
+export function restart(appState) {
+  phone.startProcess(appState);
+  jest.resetModules();
+  require('react-native').Platform.OS = system.os;
+  require('@/lib/lock-screen/background-task');
+}
+
+/** Opens the app, with its cues and this system's lock screen. Resolves to the latter's `stop`. */
+export async function launch() {
+  restart('active');
   await require('@/lib/load-saved-state').loadSavedState();
+  require('@/lib/cues/start-cues').startCues();
   const { startLockScreen } =
-    os === 'ios'
+    system.os === 'ios'
       ? require('@/lib/lock-screen/start-lock-screen')
       : require('@/lib/lock-screen/start-lock-screen.android');
   const stop = startLockScreen();
-  await settle();
-
-  const actions = require('@/lib/timer/run-actions');
-  const act = async (name, ...args) => {
-    await actions[name](...args);
-    await settle();
-  };
-  return {
-    stop,
-    moveTo,
-    act,
-    begin: ({ activity = 'ice_bath', ...setup } = {} as any) =>
-      act('beginRun', { ...defaultSetup(activity), targetSec: 120, ...setup }),
-  };
+  await pass(0);
+  return stop;
 }
+
+/** Does one of the run's actions, as a screen would. */
+export async function act(name, ...args) {
+  await require('@/lib/timer/run-actions')[name](...args);
+  await pass(0);
+}
+
+export const begin = ({ activity = 'ice_bath', ...setup } = {} as any) =>
+  act('beginRun', { ...defaultSetup(activity), targetSec: 120, ...setup });
 
 export const currentRun = () => require('@/lib/timer/run-store').savedRun.get();
 export const currentNotice = () => require('@/lib/notices/notices').useNotice.getState().notice;
