@@ -32,7 +32,13 @@ const offOr = (min, max) => fc.oneof(fc.constant(0), between(min, max));
 const scenario = fc.record({
   os: fc.constantFrom('ios', 'android'),
   withSessionSound: fc.boolean(),
-  settings: fc.record({ callMs: offOr(1, 60), audioStartMs: offOr(1, 200) }),
+  settings: fc.record({
+    callMs: offOr(1, 60),
+    audioStartMs: offOr(1, 200),
+    // When off, the user grants it just after Begin, with the first alarms already set.
+    exactAlarms: fc.boolean(),
+    allowsWhenAsked: fc.constant(false),
+  }),
   setup: fc.record({
     activity: fc.constantFrom('ice_bath', 'sauna', 'contrast', 'contrast'),
     targetSec: between(8, 150),
@@ -95,6 +101,13 @@ async function play({ os, withSessionSound, settings, setup, steps, lastWaitMs }
     },
   };
 
+  if (!settings.exactAlarms) {
+    await wait(TOUCH_MS);
+    lock();
+    await wait(TOUCH_MS);
+    phone.settings.exactAlarms = true;
+    await unlock();
+  }
   for (const step of steps) {
     await wait(Math.max(TOUCH_MS, step.wait.ms + (step.wait.fromCue ? expected.msToNextCue() : 0)));
     await actions[step.action]();

@@ -48,6 +48,7 @@ function loadModules() {
       ...require('@/lib/notices/notices'),
       ...require('@/lib/notifications/notifications'),
       ...require('@/lib/profiles/active-profile'),
+      ...require('@/lib/timer/remembered-setups'),
       ...require('@/lib/timer/run-actions'),
       ...require('@/lib/timer/run-store'),
       ...require('@/lib/timer/run-tick'),
