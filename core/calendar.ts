@@ -1,10 +1,8 @@
-import {
-  addDays as addCalendarDays,
-  differenceInCalendarDays,
-  getISODay,
-  lightFormat,
-  startOfISOWeek,
-} from 'date-fns';
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A calendar day as `2027-01-06`. Two of them compare correctly as strings. */
 export type LocalDate = string;

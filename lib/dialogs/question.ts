@@ -1,0 +1,2 @@
+/** `action` labels the button that says yes. */
+export type Question = { title: string; message: string; action: string };

@@ -1,0 +1,2 @@
+/** A phone build has the font embedded. See the web twin. */
+export function loadFonts(): void {}
