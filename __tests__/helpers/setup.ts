@@ -1,3 +1,6 @@
+import './setup-cues';
+import './setup-lock-screen';
+
 import { wipeDisk } from './fake-sqlite';
 
 jest.mock('expo-sqlite', () => require('./fake-sqlite'));
@@ -8,5 +11,13 @@ jest.mock('expo-localization', () => ({
   ]),
   getCalendars: () => [{ timeZone: process.env.TZ }],
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `rime://${path.replace(/^\//, '')}`,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 beforeEach(wipeDisk);

@@ -89,3 +89,8 @@ export function longestStay(session: Timed, phase: Phase): number {
 export function totalSeconds(rounds: readonly Round[]): number {
   return sum(rounds.map((round) => round.durationSec));
 }
+
+/** Reads an activity from somewhere that may hold anything, such as a link. */
+export function activityOr<Fallback>(value: unknown, fallback: Fallback): Activity | Fallback {
+  return ACTIVITIES.find((activity) => activity === value) ?? fallback;
+}

@@ -26,7 +26,8 @@ export type RootRoutes = PlanFormRoutes & {
         waterTemp?: CentiCelsius;
       }
     | undefined;
-  Safety: undefined;
+  /** With an activity, the timer opens once the rules are acknowledged. */
+  Safety: { activity?: Activity; planId?: string } | undefined;
 };
 
 export type Routes = RootRoutes & TabRoutes & TodayTabRoutes & PlansTabRoutes;

@@ -17,13 +17,16 @@ export function useSettings(): Settings {
   return useProfile((profile) => profile.settings);
 }
 
-export async function updateSettings(changes: Partial<Settings>): Promise<void> {
+type Changes = Partial<Settings> | ((stored: Settings) => Partial<Settings>);
+
+export async function updateSettings(changes: Changes): Promise<void> {
   const profileId = activeProfileId();
   const isOwner = eq(profiles.id, profileId);
   await transact(async (tx) => {
     // Merged with the stored row, which a change just before this one may have moved on.
-    const stored = await tx.select().from(profiles).where(isOwner).get();
-    const settings = { ...currentSettings(), ...stored?.settings, ...changes };
+    const row = await tx.select().from(profiles).where(isOwner).get();
+    const stored = row?.settings ?? currentSettings();
+    const settings = { ...stored, ...(typeof changes === 'function' ? changes(stored) : changes) };
     await tx.update(profiles).set({ settings }).where(isOwner);
     await recordChanges(tx, { profileId, kind: 'settings', ids: [SETTINGS_ID] });
   });

@@ -1,0 +1,56 @@
+import { useCallback, useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TodayPlans } from '@/components/plans/today-plans';
+import { RunBanner } from '@/components/timer/run-banner';
+import { RecentSessions } from '@/components/today/recent-sessions';
+import { StartButtons } from '@/components/today/start-buttons';
+import { WeekCard } from '@/components/today/week-card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLiveRead } from '@/hooks/use-live-read';
+import { useToday } from '@/hooks/use-today';
+import { readLatestSessions } from '@/lib/sessions/session-reads';
+import { readWeekSummary } from '@/lib/sessions/week-summary';
+import { useSettings } from '@/lib/settings/settings';
+
+const RECENT_SESSIONS = 7;
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const settings = useSettings();
+  const today = useToday();
+  const [summary, sessions] =
+    useLiveRead(
+      useCallback(
+        () => Promise.all([readWeekSummary(settings, today), readLatestSessions(RECENT_SESSIONS)]),
+        [settings, today],
+      ),
+    ) ?? [];
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+          testID="open-settings"
+        />
+      ),
+    });
+  }, [navigation, t]);
+
+  if (!summary || !sessions) return <Screen />;
+  return (
+    <Screen>
+      <RunBanner />
+      <WeekCard summary={summary} today={today} />
+      <TodayPlans />
+      <StartButtons />
+      <RecentSessions sessions={sessions} />
+    </Screen>
+  );
+}

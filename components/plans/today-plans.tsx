@@ -1,0 +1,3 @@
+export function TodayPlans(): null {
+  return null;
+}

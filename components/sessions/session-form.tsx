@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { color } from '@/constants/theme';
+import type { Session } from '@/core/sessions/session';
+import { useSessionForm } from '@/hooks/sessions/use-session-form';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { attempt } from '@/lib/notices/notices';
+import { useJustSaved } from '@/lib/sessions/session-writes';
+
+import { DiaryFields } from './diary-fields';
+import { TemperatureFields } from './temperature-fields';
+import { TimingFields } from './timing-fields';
+
+type Props = {
+  /** Fills the form, once. A duration of zero leaves that field empty. */
+  initial: Session;
+  /** If it fails, the failure is shown and the form stays as it is. */
+  onSave: (session: Session) => Promise<unknown>;
+  /** Resolves to `false` if the user thought better of it. */
+  onDelete?: () => Promise<boolean | void>;
+  /** Leaves the screen after a save or a deletion. */
+  onDone: () => void;
+  /** Stands above the fields. */
+  children?: ReactNode;
+};
+
+export function SessionForm({ initial, onSave, onDelete, onDone, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const form = useSessionForm(initial);
+  const releaseGuard = useLeaveGuard(form.isDirty);
+  const leave = (): void => {
+    releaseGuard();
+    onDone();
+  };
+
+  const save = form.handleSubmit((session) =>
+    attempt(async () => {
+      await onSave(session);
+      leave();
+      useJustSaved.setState({ session });
+    }),
+  );
+  const remove = (): Promise<boolean> =>
+    attempt(async () => (await onDelete?.()) === false || leave());
+
+  const footer = (
+    <>
+      {form.hasErrors && (
+        <Text variant="note" color={color.danger} centered>
+          {t('sessions.checkFields')}
+        </Text>
+      )}
+      <Button
+        label={t('common.save')}
+        onPress={save}
+        disabled={form.isSubmitting}
+        testID="session-save"
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      {children}
+      <TimingFields form={form} />
+      <TemperatureFields form={form} />
+      <DiaryFields form={form} />
+      {onDelete && (
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={t('sessions.delete')}
+          onPress={remove}
+          testID="session-delete"
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '@/components/ui/section';
+import { TemperatureInput } from '@/components/ui/temperature-input';
+import { asksFor } from '@/core/sessions/session-form-schema';
+import type { SessionFormApi } from '@/hooks/sessions/use-session-form';
+import { useFormat } from '@/hooks/use-format';
+
+type Props = { form: SessionFormApi };
+
+const FIELDS = [
+  { name: 'waterTemp', testID: 'field-water' },
+  { name: 'saunaTemp', testID: 'field-sauna' },
+  { name: 'airTemp', testID: 'field-air' },
+] as const;
+
+export function TemperatureFields({ form: { control, errorAt, original } }: Props): ReactElement[] {
+  const { t } = useTranslation();
+  const { unitSymbol } = useFormat();
+  const activity = useWatch({ control, name: 'activity' });
+
+  return FIELDS.filter(({ name }) => asksFor(name, activity, original)).map(({ name, testID }) => {
+    const label = t(`sessions.${name}`, { unit: unitSymbol });
+    return (
+      <Section key={name} title={label} error={errorAt(name)}>
+        <Controller
+          control={control}
+          name={name}
+          render={({ field: { value, onChange, ref }, fieldState: { invalid } }) => (
+            <TemperatureInput
+              {...{ value, onChange, ref, invalid, label, testID }}
+              measures={name}
+            />
+          )}
+        />
+      </Section>
+    );
+  });
+}

@@ -1,0 +1,3 @@
+export function CueSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FinishedRunForm(): null {
+  return null;
+}

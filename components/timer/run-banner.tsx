@@ -1,0 +1,3 @@
+export function RunBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function startPlans(): () => void {
+  return () => undefined;
+}
