@@ -2,12 +2,23 @@ import type { ScreenTable } from '@/app/navigation/screen-table';
 import { onDemand } from '@/components/ui/on-demand';
 import type { PlanFormRoutes, PlansTabRoutes } from '@/lib/plans/plan-routes';
 
-const component = onDemand(async () => () => null);
-
 export const plansTabScreens: ScreenTable<PlansTabRoutes> = {
-  Plans: { path: 'plans', title: 'common.tabs.plans', component },
+  Plans: {
+    path: 'plans',
+    title: 'plans.title',
+    component: onDemand(async () => (await import('./plans-screen')).PlansScreen),
+  },
+  EarlierPlan: {
+    path: 'plans/earlier/:id',
+    title: 'plans.earlierTitle',
+    component: onDemand(async () => (await import('./earlier-plan-screen')).EarlierPlanScreen),
+  },
 };
 
 export const planFormScreens: ScreenTable<PlanFormRoutes> = {
-  PlanSetup: { path: 'plans/new', title: 'common.tabs.plans', component },
+  PlanSetup: {
+    path: 'plans/new',
+    title: 'plans.setup.title',
+    component: onDemand(async () => (await import('./plan-setup-screen')).PlanSetupScreen),
+  },
 };
