@@ -8,17 +8,16 @@ import { DateTimeInput } from '@/components/ui/date-time-input';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { addDays } from '@/core/calendar';
+import { weekdayOf } from '@/core/calendar';
 import type { Progress } from '@/core/plans/progress';
 import { defaultReminder, type Reminder } from '@/core/plans/reminders';
+import { datesOfWeek } from '@/core/plans/week';
 import { usePermissionProblem } from '@/hooks/plans/use-permission-problem';
 import { useFormat } from '@/hooks/use-format';
 import { attempt } from '@/lib/notices/notices';
 import { chooseReminder, chosenReminders } from '@/lib/plans/chosen-reminders';
 
 type Props = { progress: Progress };
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function ReminderSettings({ progress: { plan, week } }: Props): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +55,8 @@ export function ReminderSettings({ progress: { plan, week } }: Props): ReactElem
             />
           )}
           <Row wrap role="group" aria-label={t('plans.reminders.weekdays')}>
-            {WEEKDAYS.map((weekday) => {
+            {datesOfWeek(week.monday).map((date) => {
+              const weekday = weekdayOf(date);
               const others = reminder.weekdays.filter((chosen) => chosen !== weekday);
               const selected = others.length < reminder.weekdays.length;
               return (
@@ -64,7 +64,7 @@ export function ReminderSettings({ progress: { plan, week } }: Props): ReactElem
                   key={weekday}
                   role="checkbox"
                   testID={`plan-reminder-day-${weekday}`}
-                  label={format.datePart(addDays(week.monday, weekday - 1), { weekday: 'short' })}
+                  label={format.datePart(date, { weekday: 'short' })}
                   selected={selected}
                   onPress={() =>
                     choose({ ...reminder, weekdays: selected ? others : [...others, weekday] })

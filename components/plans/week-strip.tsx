@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { color, kindTone, radius, space } from '@/constants/theme';
-import { addDays } from '@/core/calendar';
 import { planPhase } from '@/core/plans/plan';
 import type { Progress } from '@/core/plans/progress';
+import { datesOfWeek } from '@/core/plans/week';
 import { useFormat } from '@/hooks/use-format';
 
 type Props = { progress: Progress };
@@ -17,10 +17,9 @@ export function WeekStrip({ progress: { plan, week, today } }: Props): ReactElem
   const { t } = useTranslation();
   const format = useFormat();
   const { solid } = kindTone[planPhase(plan)];
-  const days = Array.from({ length: 7 }, (_, index) => addDays(week.monday, index));
   return (
     <View style={styles.strip}>
-      {days.map((date) => {
+      {datesOfWeek(week.monday).map((date) => {
         const counted = week.countedDays.includes(date);
         const day = format.datePart(date, { weekday: 'short' });
         return (

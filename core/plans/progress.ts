@@ -2,7 +2,7 @@ import { addDays, mondayOf, type LocalDate } from '@/core/calendar';
 import type { Session } from '@/core/sessions/session';
 
 import type { Plan } from './plan';
-import { judgeWeek, levelAfter, visitsIn, type PlanWeek } from './week';
+import { datesOfWeek, judgeWeek, levelAfter, visitsIn, type PlanWeek, type Visit } from './week';
 
 /** After this many weeks away the body has lost the habit, so the plan starts afresh. */
 export const LAPSE_WEEKS = 6;
@@ -27,15 +27,17 @@ export function replay(plan: Plan, sessions: readonly Session[], date: LocalDate
   // After a flight westward the phone's date can be before the plan's first.
   const today = date < plan.startedAt ? plan.startedAt : date;
   const lastDay = plan.endedAt !== null && plan.endedAt < today ? plan.endedAt : today;
-  const visits = visitsIn(plan, sessions).filter(
-    (visit) => visit.date >= plan.startedAt && visit.date <= lastDay,
-  );
+  const byDate = new Map<LocalDate, Visit[]>();
+  for (const visit of visitsIn(plan, sessions)) {
+    if (visit.date < plan.startedAt || visit.date > lastDay) continue;
+    byDate.set(visit.date, [...(byDate.get(visit.date) ?? []), visit]);
+  }
 
   const pastWeeks: PlanWeek[] = [];
   let [monday, level, weeksDone, weeksAway] = [mondayOf(plan.startedAt), 0, 0, 0];
   for (;;) {
     const nextMonday = addDays(monday, 7);
-    const inWeek = visits.filter((visit) => visit.date >= monday && visit.date < nextMonday);
+    const inWeek = datesOfWeek(monday).flatMap((day) => byDate.get(day) ?? []);
     const week = judgeWeek(plan, { monday, level }, inWeek);
     weeksDone += week.done ? 1 : 0;
     weeksAway = inWeek.length === 0 ? weeksAway + 1 : 0;

@@ -1,9 +1,9 @@
 import { addDays, todayAt, weekdayOf } from '@/core/calendar';
 import type { Session } from '@/core/sessions/session';
 
-import { nextSession } from './next-session';
 import type { Plan } from './plan';
 import { replay } from './progress';
+import { datesOfWeek } from './week';
 
 /** iOS keeps 64 pending notifications, and the timer's cues may need 48. */
 export const MAX_PENDING_REMINDERS = 16;
@@ -23,16 +23,17 @@ export function defaultReminder({ daysPerWeek }: Plan): Reminder {
 
 function remindersFor({ plan, sessions, reminder }: RemindedPlan, now: number): DueReminder[] {
   const due: DueReminder[] = [];
-  if (!reminder.weekdays.some((weekday) => weekday >= 1 && weekday <= 7)) return due;
   // With no further sessions every plan lapses, which ends the loop.
-  for (let date = todayAt(now); due.length < MAX_PENDING_REMINDERS; date = addDays(date, 1)) {
-    if (!reminder.weekdays.includes(weekdayOf(date))) continue;
-    const progress = replay(plan, sessions, date);
-    if (progress.status !== 'active') break;
-    const next = nextSession(progress);
-    // Read in the phone's zone on that date, so daylight saving leaves the wall time alone.
-    const at = new Date(`${date}T${reminder.time}`).getTime();
-    if (at > now && next !== 'doneToday' && next !== 'weekDone') due.push({ plan, at });
+  for (let date = todayAt(now); due.length < MAX_PENDING_REMINDERS;) {
+    const { status, week } = replay(plan, sessions, date);
+    if (status !== 'active') break;
+    for (const day of week.done ? [] : datesOfWeek(week.monday)) {
+      // Read in the phone's zone on that day, so daylight saving leaves the wall time alone.
+      const at = new Date(`${day}T${reminder.time}`).getTime();
+      const isOpen = at > now && !week.countedDays.includes(day);
+      if (isOpen && reminder.weekdays.includes(weekdayOf(day))) due.push({ plan, at });
+    }
+    date = addDays(week.monday, 7);
   }
   return due;
 }

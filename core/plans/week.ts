@@ -1,4 +1,4 @@
-import { localDateOf, type LocalDate } from '@/core/calendar';
+import { addDays, localDateOf, type LocalDate } from '@/core/calendar';
 import { FEEL_BOUNDS, longestStay, type Session } from '@/core/sessions/session';
 import type { CentiCelsius } from '@/core/temperature';
 
@@ -33,6 +33,10 @@ export type PlanWeek = {
   /** For a week that is still open, what would happen if it closed now. */
   outcome: Outcome;
 };
+
+export function datesOfWeek(monday: LocalDate): LocalDate[] {
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+}
 
 /** The sessions that a plan of this activity looks at, oldest first. */
 export function visitsIn(terms: PlanTerms, sessions: readonly Session[]): Visit[] {
