@@ -28,13 +28,8 @@ async function save(page: Page) {
 /** Starts from the plan's card, locks the phone for the target's length, and saves. */
 async function timeSession(page: Page, seconds: number, water?: string) {
   await shown(page, 'today-plan-begin').click();
-  if (water) await shown(page, 'field-water').fill(water);
-  await expect(
-    page
-      .getByText(`${clock(seconds)} `)
-      .filter({ visible: true })
-      .first(),
-  ).toBeVisible();
+  if (water) await shown(page, 'timer-water').fill(water);
+  await expect(shown(page, 'timer-begin')).toContainText(clock(seconds));
   await shown(page, 'timer-begin').click();
   await expect(shown(page, 'timer-elapsed')).toBeVisible();
   await lockUntil(page, (await page.evaluate(() => Date.now())) + seconds * 1000);
