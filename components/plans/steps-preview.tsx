@@ -31,6 +31,11 @@ export function StepsPreview({ terms }: Props): ReactElement {
 
   return (
     <Card>
+      {terms.type === 'colder' && (
+        <Text variant="note" color={color.textSoft}>
+          {t('plans.setup.hold', { time: formatDuration(terms.holdSec) })}
+        </Text>
+      )}
       {Array.from({ length: terms.weeks }, (_, level) => (
         <View key={level} accessible style={styles.row} testID="plan-step">
           <Text variant="note" color={color.textSoft} style={styles.week}>
