@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 // A zone with daylight saving, so that day arithmetic is tested where it can go wrong.
 process.env.TZ = 'Europe/Oslo';
 
@@ -12,12 +14,17 @@ const untranspiled = [
   'victory',
 ];
 
+/** Each feature fakes the device modules that it uses. */
+const deviceFakes = readdirSync(`${__dirname}/__tests__/helpers`)
+  .filter((file) => file.startsWith('setup'))
+  .map((file) => `<rootDir>/__tests__/helpers/${file}`);
+
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/setup.ts'],
+  setupFilesAfterEnv: deviceFakes,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,

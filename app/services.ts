@@ -21,6 +21,11 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('@/lib/cues/start-cues')).startCues,
   async () => (await import('@/lib/lock-screen/start-lock-screen')).startLockScreen,
   async () => (await import('@/lib/plans/start-plans')).startPlans,
+  async () => (await import('@/lib/account/start-account')).startAccount,
+  async () => (await import('@/lib/logbook/start-record-cards')).startRecordCards,
+  async () => (await import('@/lib/friends/start-social')).startSocial,
+  async () => (await import('@/lib/groups/start-event-alerts')).startEventAlerts,
+  async () => (await import('@/lib/device/start-device-links')).startDeviceLinks,
   async () => preloadScreens,
 ];
 

@@ -1,6 +1,3 @@
-import './setup-cues';
-import './setup-lock-screen';
-
 import { wipeDisk } from './fake-sqlite';
 
 jest.mock('expo-sqlite', () => require('./fake-sqlite'));

@@ -1,3 +1,8 @@
+import { accountScreens } from '@/app/account/account-screens';
+import { friendFormScreens, friendsTabScreens } from '@/app/friends/friend-screens';
+import { groupFormScreens, groupTabScreens } from '@/app/groups/group-screens';
+import { historyScreens, shareScreens, statsTabScreens } from '@/app/logbook/logbook-screens';
+import { placeScreens } from '@/app/places/place-screens';
 import { planFormScreens, plansTabScreens } from '@/app/plans/plan-screens';
 import { TodayScreen } from '@/app/today/today-screen';
 import type { IconName } from '@/components/ui/icon';
@@ -17,12 +22,19 @@ const todayTabScreens: ScreenTable<TodayTabRoutes> = {
       async () => (await import('@/app/settings/settings-screen')).SettingsScreen,
     ),
   },
+  ...historyScreens,
 };
 
 /** Browsing keeps the tab bar: each tab is a stack of these. */
 export const TABS: Record<keyof TabRoutes, Tab> = {
   TodayTab: { title: 'common.tabs.today', icon: 'snowflake', screens: todayTabScreens },
   PlansTab: { title: 'common.tabs.plans', icon: 'stairs-up', screens: plansTabScreens },
+  StatsTab: { title: 'common.tabs.stats', icon: 'chart-box-outline', screens: statsTabScreens },
+  FriendsTab: {
+    title: 'common.tabs.friends',
+    icon: 'account-multiple-outline',
+    screens: { ...friendsTabScreens, ...groupTabScreens },
+  },
 };
 
 /** Forms, pickers and the timer cover the tab bar. */
@@ -44,4 +56,9 @@ export const ROOT_SCREENS: ScreenTable<Omit<RootRoutes, 'Tabs'>> = {
     component: onDemand(async () => (await import('@/app/safety/safety-screen')).SafetyScreen),
   },
   ...planFormScreens,
+  ...accountScreens,
+  ...shareScreens,
+  ...placeScreens,
+  ...friendFormScreens,
+  ...groupFormScreens,
 };

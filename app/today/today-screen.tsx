@@ -1,6 +1,8 @@
 import { useCallback, useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SyncBanner } from '@/components/account/sync-banner';
+import { EventAlerts } from '@/components/groups/event-alerts';
 import { TodayPlans } from '@/components/plans/today-plans';
 import { RunBanner } from '@/components/timer/run-banner';
 import { RecentSessions } from '@/components/today/recent-sessions';
@@ -47,9 +49,11 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen>
       <RunBanner />
+      <SyncBanner />
       <WeekCard summary={summary} today={today} />
       <TodayPlans />
       <StartButtons />
+      <EventAlerts />
       <RecentSessions sessions={sessions} />
     </Screen>
   );

@@ -2,17 +2,31 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Activity } from '@/core/sessions/session';
 import type { CentiCelsius } from '@/core/temperature';
+import type { AccountRoutes } from '@/lib/account/account-routes';
+import type { FriendFormRoutes, FriendsTabRoutes } from '@/lib/friends/friend-routes';
+import type { GroupFormRoutes, GroupTabRoutes } from '@/lib/groups/group-routes';
+import type { HistoryRoutes, ShareRoutes, StatsTabRoutes } from '@/lib/logbook/logbook-routes';
+import type { PlaceRoutes } from '@/lib/places/place-routes';
 import type { PlanFormRoutes, PlansTabRoutes } from '@/lib/plans/plan-routes';
 
-export type TodayTabRoutes = { Today: undefined; Settings: undefined };
+export type TodayTabRoutes = HistoryRoutes & { Today: undefined; Settings: undefined };
 
 export type TabRoutes = {
   TodayTab: NavigatorScreenParams<TodayTabRoutes> | undefined;
   PlansTab: NavigatorScreenParams<PlansTabRoutes> | undefined;
+  StatsTab: NavigatorScreenParams<StatsTabRoutes> | undefined;
+  FriendsTab: NavigatorScreenParams<FriendsTabRoutes & GroupTabRoutes> | undefined;
 };
 
+type FeatureFormRoutes = PlanFormRoutes &
+  AccountRoutes &
+  ShareRoutes &
+  PlaceRoutes &
+  FriendFormRoutes &
+  GroupFormRoutes;
+
 /** Forms, pickers and the running timer. They cover the tab bar. */
-export type RootRoutes = PlanFormRoutes & {
+export type RootRoutes = FeatureFormRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** With `planId`, the target is that plan's and follows the water temperature. */
   Timer: { activity?: Activity; planId?: string } | undefined;
@@ -30,7 +44,13 @@ export type RootRoutes = PlanFormRoutes & {
   Safety: { activity?: Activity; planId?: string } | undefined;
 };
 
-export type Routes = RootRoutes & TabRoutes & TodayTabRoutes & PlansTabRoutes;
+export type Routes = RootRoutes &
+  TabRoutes &
+  TodayTabRoutes &
+  PlansTabRoutes &
+  StatsTabRoutes &
+  FriendsTabRoutes &
+  GroupTabRoutes;
 
 declare global {
   namespace ReactNavigation {

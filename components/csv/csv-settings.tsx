@@ -1,0 +1,3 @@
+export function CsvSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EventAlerts(): null {
+  return null;
+}

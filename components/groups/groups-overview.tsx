@@ -1,0 +1,3 @@
+export function GroupsOverview(): null {
+  return null;
+}

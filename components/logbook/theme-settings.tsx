@@ -1,0 +1,3 @@
+export function ThemeSettings(): null {
+  return null;
+}

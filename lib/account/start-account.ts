@@ -1,0 +1,3 @@
+export function startAccount(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function startDeviceLinks(): () => void {
+  return () => undefined;
+}

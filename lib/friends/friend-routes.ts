@@ -1,0 +1,3 @@
+export type FriendsTabRoutes = { Friends: undefined };
+
+export type FriendFormRoutes = { NewChallenge: undefined };

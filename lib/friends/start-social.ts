@@ -1,0 +1,3 @@
+export function startSocial(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export type GroupTabRoutes = { Groups: undefined };
+
+export type GroupFormRoutes = { NewGroup: undefined };

@@ -1,0 +1,3 @@
+export function startEventAlerts(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,5 @@
+export type StatsTabRoutes = { Stats: undefined };
+
+export type HistoryRoutes = { History: undefined };
+
+export type ShareRoutes = { Share: { id: string } };

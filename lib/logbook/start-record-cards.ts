@@ -1,0 +1,3 @@
+export function startRecordCards(): () => void {
+  return () => undefined;
+}
