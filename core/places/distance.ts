@@ -1,0 +1,15 @@
+import type { Coordinates } from './place';
+
+const EARTH_RADIUS_KM = 6371;
+
+function radians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** The distance along the globe, by the haversine formula. */
+export function distanceKm(from: Coordinates, to: Coordinates): number {
+  const north = Math.sin(radians(to.lat - from.lat) / 2) ** 2;
+  const east = Math.sin(radians(to.lon - from.lon) / 2) ** 2;
+  const haversine = north + east * Math.cos(radians(from.lat)) * Math.cos(radians(to.lat));
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
