@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { DatabaseUnavailableError } from '@/db/errors';
 import { loadSavedState } from '@/lib/load-saved-state';
-import { causeOf } from '@/lib/notices/notices';
+import { causeOf, rootError } from '@/lib/notices/notices';
 
 import { startServices } from './services';
 
@@ -29,7 +29,7 @@ export function StartUp({ children }: Props): ReactNode {
   if (progress === 'loading') return null;
   if (progress === 'ready') return children;
 
-  const { error } = progress;
+  const error = rootError(progress.error);
   const message =
     error instanceof DatabaseUnavailableError
       ? t(`common.unavailable.${error.reason}`)

@@ -52,7 +52,7 @@ function svg(picture: Picture): string {
 }
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM });
   try {
     const page = await browser.newPage();
     for (const [name, picture] of Object.entries(PICTURES)) {

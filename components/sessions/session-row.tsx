@@ -20,7 +20,7 @@ type Props = { session: Session };
 // The gesture libraries are large, so the row is drawn first and learns to swipe a moment later.
 const SwipeRow = onDemand(
   async () => (await import('@/components/ui/swipe-row')).SwipeRow,
-  ({ children }) => children,
+  ({ children }) => children(false),
 );
 
 /** A tap opens the session, where everything that a swipe offers can be done too. */
@@ -34,32 +34,34 @@ export const SessionRow = memo(function SessionRow({ session }: Props): ReactEle
 
   return (
     <SwipeRow leading={leading} trailing={trailing}>
-      <ListRow
-        testID="session-row"
-        title={t(`sessions.activities.${session.activity}`)}
-        subtitle={when(session)}
-        leading={<ActivityBadge activity={session.activity} />}
-        onPress={open}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
-        trailing={
-          <>
-            {session.visibility === 'private' && (
-              <Icon name="lock-outline" size={16} color={color.textFaint} />
-            )}
-            <View style={styles.figures}>
-              <Text variant="number">{formatDuration(session.durationSec)}</Text>
-              {temperature !== null && (
-                <Text variant="note" color={color.textSoft}>
-                  {format.temperature(temperature)}
-                </Text>
+      {(isSwiped) => (
+        <ListRow
+          testID="session-row"
+          title={t(`sessions.activities.${session.activity}`)}
+          subtitle={when(session)}
+          leading={<ActivityBadge activity={session.activity} />}
+          onPress={() => isSwiped || open()}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+          }
+          trailing={
+            <>
+              {session.visibility === 'private' && (
+                <Icon name="lock-outline" size={16} color={color.textFaint} />
               )}
-            </View>
-          </>
-        }
-      />
+              <View style={styles.figures}>
+                <Text variant="number">{formatDuration(session.durationSec)}</Text>
+                {temperature !== null && (
+                  <Text variant="note" color={color.textSoft}>
+                    {format.temperature(temperature)}
+                  </Text>
+                )}
+              </View>
+            </>
+          }
+        />
+      )}
     </SwipeRow>
   );
 });

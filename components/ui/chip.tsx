@@ -33,7 +33,7 @@ export function Chip({ label, selected, role = 'radio', icon, ...rest }: Props):
       {...rest}
     >
       {icon && <Icon name={icon} color={ink} size={18} />}
-      <Text variant="number" color={ink} style={styles.label}>
+      <Text variant="chip" color={ink} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     maxWidth: '100%',
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.card,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: color.border,

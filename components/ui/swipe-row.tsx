@@ -22,7 +22,8 @@ type Props = {
   leading: SwipeAction[];
   /** Revealed by swiping left. */
   trailing: SwipeAction[];
-  children: ReactNode;
+  /** In a browser, letting go of a dragged row clicks it, so the row must know to ignore that. */
+  children: (isSwiped: boolean) => ReactNode;
 };
 
 export function SwipeRow({ leading, trailing, children }: Props): ReactElement {
@@ -61,11 +62,12 @@ export function SwipeRow({ leading, trailing, children }: Props): ReactElement {
         overshootRight={false}
         renderLeftActions={renderer(leading)}
         renderRightActions={renderer(trailing)}
+        onSwipeableOpenStartDrag={() => setOpen(true)}
         onSwipeableWillOpen={() => setOpen(true)}
         onSwipeableWillClose={() => setOpen(false)}
         childrenContainerStyle={styles.cover}
       >
-        {children}
+        {children(open)}
       </Swipeable>
     </GestureHandlerRootView>
   );

@@ -17,7 +17,7 @@ function clockTime(at: number): string {
 export function summaryOf(run: Run): { title: string; body: string } {
   const { endsAt, elapsedSec, targetSec } = viewOf(run, run.changedAt);
   return {
-    title: t(`lockScreen.activity.${run.activity}`),
+    title: t(`sessions.activities.${run.activity}`),
     body:
       endsAt === null
         ? t('lockScreen.paused', {

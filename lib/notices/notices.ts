@@ -16,10 +16,14 @@ export function showNotice(notice: Notice | null): void {
   useNotice.setState({ notice });
 }
 
-/** The innermost message: drizzle wraps SQLite's reason in the text of the whole query. */
+/** The innermost error: drizzle wraps the real reason in the text of the whole query. */
+export function rootError(error: unknown): unknown {
+  return error instanceof Error && error.cause ? rootError(error.cause) : error;
+}
+
 export function causeOf(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? causeOf(error.cause) : error.message;
+  const root = rootError(error);
+  return root instanceof Error ? root.message : String(root);
 }
 
 export function showFailure(error: unknown): void {
