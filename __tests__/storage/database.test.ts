@@ -61,7 +61,9 @@ describe('migrations', () => {
     const file = new Database(':memory:');
     const sqlite = connectTo(() => file);
     await migrate(sqlite, [first]);
-    await expect(migrate(sqlite, [first, 'DELETE FROM dips; NOT SQL'])).rejects.toThrow();
+    await expect(migrate(sqlite, [first, 'DELETE FROM dips; NOT SQL'])).rejects.toMatchObject({
+      code: 'SQLITE_ERROR',
+    });
     await migrate(sqlite, [first, 'ALTER TABLE dips ADD feel']);
     expect(file.prepare('SELECT * FROM dips').all()).toEqual([{ note: 'kept', feel: null }]);
   });
