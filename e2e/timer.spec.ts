@@ -65,6 +65,7 @@ test('acceptance check 2: a 2:00 ice bath has cues at 1:00 and 2:00, keeps time 
   await expect(shown(page, 'field-duration')).toHaveValue('2:30');
   await shown(page, 'session-save').click();
   await expect(shown(page, 'cold-minutes')).toHaveText('2/11');
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(shown(page, 'cold-minutes')).toHaveText('2/11');
   await expect(shown(page, 'streak-count')).toHaveText('1');
