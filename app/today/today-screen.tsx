@@ -10,6 +10,7 @@ import { StartButtons } from '@/components/today/start-buttons';
 import { WeekCard } from '@/components/today/week-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import type { Session } from '@/core/sessions/session';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLiveRead } from '@/hooks/use-live-read';
 import { useToday } from '@/hooks/use-today';
@@ -19,18 +20,17 @@ import { useSettings } from '@/lib/settings/settings';
 
 const RECENT_SESSIONS = 7;
 
+const readRecent = (): Promise<Session[]> => readLatestSessions(RECENT_SESSIONS);
+
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const settings = useSettings();
   const today = useToday();
-  const [summary, sessions] =
-    useLiveRead(
-      useCallback(
-        () => Promise.all([readWeekSummary(settings, today), readLatestSessions(RECENT_SESSIONS)]),
-        [settings, today],
-      ),
-    ) ?? [];
+  const summary = useLiveRead(
+    useCallback(() => readWeekSummary(settings, today), [settings, today]),
+  );
+  const sessions = useLiveRead(readRecent);
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -1,7 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+  type SwipeableProps,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { color, radius, space } from '@/constants/theme';
 
@@ -30,7 +33,7 @@ export function SwipeRow({ leading, trailing, children }: Props): ReactElement {
   // The buttons stay out of the keyboard's and the screen reader's way until they show.
   const [open, setOpen] = useState(false);
 
-  const renderer = (actions: SwipeAction[]) => {
+  const renderer = (actions: SwipeAction[]): SwipeableProps['renderLeftActions'] => {
     const render = (_progress: unknown, _offset: unknown, row: SwipeableMethods): ReactElement => (
       <View style={styles.actions} aria-hidden={!open}>
         {actions.map(({ label, icon, color: backgroundColor, onPress, testID }) => (
