@@ -13,6 +13,9 @@ import { useJustSaved, writeSessions } from '@/lib/sessions/session-writes';
 import { currentSettings, updateSettings } from '@/lib/settings/settings';
 import { loadDeviceValues } from '@/lib/storage/device-value';
 
+// With an empty cache, the first test also waits for Babel to compile the app's libraries.
+jest.setTimeout(300_000);
+
 type Options = {
   /** A time in Oslo. The clock is jest's, and moves only with `pass`. */
   now?: string;
