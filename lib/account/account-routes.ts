@@ -1,1 +1,5 @@
-export type AccountRoutes = { Subscribe: undefined; SignIn: undefined };
+export type AccountRoutes = {
+  /** `refusal` is the code of the free tier's limit that led here. */
+  Subscribe: { refusal?: string } | undefined;
+  SignIn: undefined;
+};

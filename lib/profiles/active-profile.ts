@@ -18,6 +18,10 @@ const LOCAL_PROFILE: Profile = {
   userId: null,
   settings: DEFAULT_SETTINGS,
   clockSkewMs: 0,
+  user: null,
+  signedIn: false,
+  databaseId: null,
+  cursor: null,
 };
 
 export const chosenProfileId = deviceValue('profileId', LOCAL_PROFILE_ID);

@@ -30,6 +30,8 @@ export async function recordChanges(tx: Transaction, change: Change): Promise<vo
         kind,
         id,
         deleted,
+        unsent: true,
+        refusal: null,
         updatedAt: nextStamp(now, stamps.get(id)),
       })),
     );
