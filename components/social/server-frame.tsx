@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { color, space } from '@/constants/theme';
+import type { ServerRead } from '@/hooks/social/use-server-read';
+
+type Props<Value> = {
+  read: ServerRead<Value>;
+  /** Draws the value, fresh or cached. */
+  children: (value: Value) => ReactNode;
+  /** Stands in for a list with no items. */
+  empty?: ReactNode;
+  /** Leaves the offline label to another frame of the same screen, if this one has data to show. */
+  quiet?: boolean;
+  /** Puts "Show more" first, for a list that grows upwards. */
+  moreAbove?: boolean;
+};
+
+/** What a server read has to show: loading, the offline label, a refusal, its value, "Show more". */
+export function ServerFrame<Value>({
+  read,
+  children,
+  empty,
+  quiet,
+  moreAbove,
+}: Props<Value>): ReactElement {
+  const { t } = useTranslation();
+  const { value, offline, refusal, refresh, showMore, loadingMore } = read;
+  const loaded = value !== undefined;
+  const retry = { label: t('common.tryAgain'), onPress: refresh };
+  const more = showMore && (
+    <Button
+      variant="quiet"
+      label={t('friends.showMore')}
+      onPress={showMore}
+      disabled={loadingMore}
+      testID="show-more"
+    />
+  );
+
+  return (
+    <>
+      {offline && !(quiet && loaded) && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t(loaded ? 'friends.offline' : 'friends.offlineEmpty')}
+          action={loaded ? undefined : retry}
+          testID="offline-label"
+        />
+      )}
+      {refusal && <Banner tone="danger" message={refusal} action={retry} testID="read-refusal" />}
+      {!loaded && !offline && !refusal && (
+        <ActivityIndicator
+          aria-label={t('friends.loading')}
+          color={color.textFaint}
+          style={styles.loading}
+        />
+      )}
+      {moreAbove && more}
+      {loaded && (empty && Array.isArray(value) && value.length === 0 ? empty : children(value))}
+      {!moreAbove && more}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { padding: space.section } });
