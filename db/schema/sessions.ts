@@ -37,5 +37,14 @@ export const sessions = sqliteTable(
     index('sessions_by_start').on(table.profileId, table.startedAt),
     index('sessions_by_day').on(table.profileId, table.localDate),
     index('sessions_by_week').on(table.profileId, table.monday, table.coldSec, table.heatSec),
+    index('sessions_by_activity').on(
+      table.profileId,
+      table.activity,
+      table.startedAt,
+      table.utcOffsetMin,
+    ),
+    index('sessions_by_longest_cold').on(table.profileId, table.longestColdSec, table.startedAt),
+    index('sessions_by_water').on(table.profileId, table.waterTemp, table.startedAt),
+    index('sessions_by_sauna').on(table.profileId, table.saunaTemp, table.startedAt),
   ],
 );
