@@ -1,8 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { english, locales } from './plugins/system-texts';
+
 // Build settings: see docs/building.md.
 const APP_ID = process.env.APP_ID || 'app.rime.timer';
 const BUILD_NUMBER = Number(process.env.BUILD_NUMBER || 1);
+const LINK_DOMAIN = process.env.LINK_DOMAIN || undefined;
+const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 if (!/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i.test(APP_ID)) {
   throw new Error(`APP_ID must look like com.example.rime, but it is "${APP_ID}".`);
@@ -10,6 +14,12 @@ if (!/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i.test(APP_ID)) {
 if (!Number.isInteger(BUILD_NUMBER) || BUILD_NUMBER < 1) {
   throw new Error(`BUILD_NUMBER must be 1, 2, 3 and so on, not "${process.env.BUILD_NUMBER}".`);
 }
+if (LINK_DOMAIN && !/^[a-z\d-]+(\.[a-z\d-]+)+$/.test(LINK_DOMAIN)) {
+  throw new Error(`LINK_DOMAIN must look like rime.example.com, but it is "${LINK_DOMAIN}".`);
+}
+
+/** The pages that open in the app. The server's association file lists the same ones for iOS. */
+const LINKED_PATHS = ['/groups/', '/events/', '/challenges/', '/friends'];
 
 const BLUE = '#2563EB';
 const WHITE = '#FFFFFF';
@@ -32,10 +42,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   backgroundColor: WHITE,
   icon: './assets/images/icon.png',
+  locales,
+  extra: { linkDomain: LINK_DOMAIN, hasMapsKey: Boolean(MAPS_KEY) },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
+    associatedDomains: LINK_DOMAIN ? [`applinks:${LINK_DOMAIN}`] : undefined,
     // Lets a cue through Focus. expo-notifications does not add it.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     // For the session sound.
@@ -49,8 +62,25 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
     },
-    // Without it, the system may deliver a cue minutes late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // Without it, the system may deliver a cue minutes late.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.WRITE_EXERCISE',
+    ],
+    intentFilters: LINK_DOMAIN
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINKED_PATHS.map((pathPrefix) => ({
+              scheme: 'https',
+              host: LINK_DOMAIN,
+              pathPrefix,
+            })),
+          },
+        ]
+      : [],
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
@@ -70,8 +100,67 @@ const config: ExpoConfig = {
     ],
     [
       'expo-widgets',
-      { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}`, widgets: [] },
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: 'Week',
+            displayName: english.widgetName,
+            description: english.widgetDescription,
+            ios: { supportedFamilies: ['systemSmall'] },
+          },
+        ],
+      },
     ],
+    [
+      // On Android, expo-widgets has no timeline, so its widget would not roll over by itself.
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            name: 'Week',
+            label: '@string/widget_name',
+            description: '@string/widget_description',
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthUpdateUsageDescription: english.healthWrite,
+        NSHealthShareUsageDescription: english.healthRead,
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect's minimum.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: english.photos, cameraPermission: false, microphonePermission: false },
+    ],
+    // Its backup rules would leave the log out of Android's backup.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // iOS draws Apple's map, which needs no key.
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     [
       'expo-font',
       {
@@ -84,6 +173,7 @@ const config: ExpoConfig = {
       { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: WHITE },
     ],
     'expo-localization',
+    './plugins/with-default-strings',
     './plugins/without-unused-permissions',
   ],
 };

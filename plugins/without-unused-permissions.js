@@ -7,6 +7,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   // The template and expo-file-system. The app keeps its files in its own folder.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-network, for the phone's IP address. The app asks only whether it is online.
+  'android.permission.ACCESS_WIFI_STATE',
   // expo-notifications, through Firebase. Every notification here is local.
   'com.google.android.c2dm.permission.RECEIVE',
   // expo-notifications, through ShortcutBadger. The app puts no count on its icon.

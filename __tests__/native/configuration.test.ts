@@ -8,21 +8,31 @@ import { generatedProject, ROOT } from './native-project';
 const project = generatedProject();
 const info = () => project.plist('ios/Rime/Info.plist');
 const RES = 'android/app/src/main/res';
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const CUE_FILES = fs.readdirSync(path.join(ROOT, 'assets/sounds')).filter((n) => /^cue_/.test(n));
 
 describe('iOS', () => {
-  test('asks for no microphone, camera, location or other private data', () => {
-    // The development client's; a build phase strips it from a release.
-    expect(Object.keys(info()).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+  test('asks for Health, location in use and a photo, and for nothing else', () => {
+    expect(
+      Object.keys(info())
+        .filter((key) => key.includes('UsageDescription'))
+        .sort(),
+    ).toEqual([
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
+      // The development client's; a build phase strips it from a release.
       'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
     expect(project.text('ios/Rime.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',
     );
   });
 
-  test('is entitled to time-sensitive cues and the app group, and not to push', () => {
+  test('is entitled to time-sensitive cues, Health and the app group, and not to push', () => {
     expect(project.plist('ios/Rime/Rime.entitlements')).toEqual({
+      'com.apple.developer.healthkit': true,
       'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.security.application-groups': ['group.app.rime.timer'],
     });
@@ -59,20 +69,36 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  test('asks for exact alarms, and for no microphone, camera, location or storage', async () => {
+  test('asks for what it uses, and for no microphone, camera, storage or health reading', async () => {
     expect(await project.androidPermissions()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
+      'health.WRITE_EXERCISE',
     ]);
   });
 
   test('declares no foreground service', async () => {
     const { manifest } = await project.manifest();
-    expect(manifest.application[0].service ?? []).toEqual([]);
+    expect(manifest.application[0].service.map(({ $ }) => $['android:name'])).toEqual([
+      'com.reactnativeandroidwidget.RNWidgetCollectionService',
+    ]);
+  });
+
+  test('meets the requirements of Health Connect', () => {
+    expect(project.text('android/gradle.properties')).toContain('android.minSdkVersion=26');
+    expect(project.text(MANIFEST)).toContain('ACTION_SHOW_PERMISSIONS_RATIONALE');
+    expect(project.text(MANIFEST)).toContain('VIEW_PERMISSION_USAGE');
+  });
+
+  test('claims no web links, has no maps key and narrows no backup by default', () => {
+    expect(project.text(MANIFEST)).not.toMatch(/autoVerify|API_KEY|fullBackupContent/);
   });
 
   test('marks notifications with its own icon in the accent colour', async () => {
@@ -93,6 +119,13 @@ describe('Android', () => {
       expect(project.text(`${RES}/font/xml_inter.xml`)).toContain(`fontWeight="${fontWeight}"`);
     }
   });
+});
+
+test('the watch library is compiled for iOS alone', () => {
+  expect(project.linkedLibraries('ios')).toContain('react-native-watch-connectivity');
+  const android = project.linkedLibraries('android');
+  expect(android).toContain('react-native-android-widget');
+  expect(android).not.toContain('react-native-watch-connectivity');
 });
 
 test.each(CUE_FILES)('both apps carry %s as a notification sound', (name) => {

@@ -9,8 +9,21 @@ import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 export const ROOT = path.resolve(__dirname, '../..');
 
 /** All that `expo prebuild` reads, besides node_modules. */
-const INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins'];
-const DEFAULT_SETTINGS = { APP_ID: '', BUILD_NUMBER: '', APPLE_TEAM_ID: '' };
+const INPUTS = [
+  'package.json',
+  'app.config.ts',
+  'react-native.config.js',
+  'assets',
+  'locales',
+  'plugins',
+];
+const DEFAULT_SETTINGS = {
+  APP_ID: '',
+  BUILD_NUMBER: '',
+  APPLE_TEAM_ID: '',
+  LINK_DOMAIN: '',
+  GOOGLE_MAPS_API_KEY: '',
+};
 const MAIN_MANIFEST = 'src/main/AndroidManifest.xml';
 
 function expo(folder, args, settings = {}) {
@@ -32,9 +45,10 @@ function libraryManifests() {
 
 /**
  * Generates the real iOS and Android projects in a temporary folder, once for the test file or
- * `describe` block that calls it. `settings` are the build's environment variables.
+ * `describe` block that calls it. `settings` are the build's environment variables, and
+ * `extraFiles` are added to the copy by path.
  */
-export function generatedProject(settings = {}) {
+export function generatedProject(settings = {}, extraFiles = {}) {
   let folder;
   const file = (name) => path.join(folder, name);
   const text = (name) => fs.readFileSync(file(name), 'utf8');
@@ -43,6 +57,10 @@ export function generatedProject(settings = {}) {
   beforeAll(() => {
     folder = fs.mkdtempSync(path.join(os.tmpdir(), 'rime-native-'));
     for (const input of INPUTS) fs.cpSync(path.join(ROOT, input), file(input), { recursive: true });
+    for (const [name, content] of Object.entries(extraFiles)) {
+      fs.mkdirSync(path.dirname(file(name)), { recursive: true });
+      fs.writeFileSync(file(name), content);
+    }
     fs.symlinkSync(path.join(ROOT, 'node_modules'), file('node_modules'), 'junction');
     expo(folder, ['prebuild', '--no-install'], settings);
   }, 180_000);
@@ -54,11 +72,21 @@ export function generatedProject(settings = {}) {
     plist: (name) => plist.parse(text(name)),
     manifest: () => readAndroidManifestAsync(file(`android/app/${MAIN_MANIFEST}`)),
 
-    /** The files that Xcode copies into the iOS app. */
-    iosResources() {
+    /** The files that Xcode copies into the iOS app, or into one of its extensions. */
+    iosResources(targetName = 'Rime') {
       const xcode = IOSConfig.XcodeUtils.getPbxproj(folder);
-      const { files } = xcode.pbxResourcesBuildPhaseObj(xcode.getFirstTarget().uuid);
+      const { buildPhases } = xcode.pbxTargetByName(targetName);
+      const phases = xcode.hash.project.objects.PBXResourcesBuildPhase;
+      const files = buildPhases.flatMap(({ value }) => phases[value]?.files ?? []);
       return files.map(({ comment }) => comment.replace(' in Resources', ''));
+    },
+
+    /** The React Native libraries that a platform's build compiles. */
+    linkedLibraries(platform) {
+      const command = ['react-native-config', '--json', '--platform', platform];
+      const cli = path.join(ROOT, 'node_modules/expo/bin/autolinking');
+      const output = execFileSync(process.execPath, [cli, ...command], { cwd: folder });
+      return Object.keys(JSON.parse(String(output)).dependencies);
     },
 
     /** What the app and the packages ask for, less what the app removes. Maven's are not seen. */
