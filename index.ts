@@ -1,5 +1,6 @@
-// The system may wake the app for this task alone, so it is defined before anything is drawn.
+// The system may wake the app for these tasks alone, so they are defined before anything is drawn.
 import '@/lib/lock-screen/background-task';
+import '@/lib/widget/widget-task';
 
 import { registerRootComponent } from 'expo';
 

@@ -2,7 +2,12 @@
 const system = ((globalThis as any).rimeLockScreen ??= {});
 
 function reset() {
-  Object.assign(system, { activities: [], activitiesEnabled: true, startFailure: null });
+  Object.assign(system, {
+    activities: [],
+    activitiesEnabled: true,
+    startFailure: null,
+    widgetTimelines: [],
+  });
 }
 
 const refusal = (code, message) => Object.assign(new Error(message), { code });
@@ -43,7 +48,15 @@ function mockCreateLiveActivity(name, layout) {
   };
 }
 
-jest.mock('expo-widgets', () => ({ createLiveActivity: mockCreateLiveActivity }));
+/** expo-widgets' home screen widget. Each timeline replaces the one before. */
+function mockCreateWidget(name) {
+  return { updateTimeline: (entries) => system.widgetTimelines.push({ name, entries }) };
+}
+
+jest.mock('expo-widgets', () => ({
+  createLiveActivity: mockCreateLiveActivity,
+  createWidget: mockCreateWidget,
+}));
 
 // Definitions belong to the JavaScript that made them, and die with it.
 jest.mock('expo-task-manager', () => {
@@ -53,5 +66,5 @@ jest.mock('expo-task-manager', () => {
 
 beforeEach(reset);
 
-/** What iOS has on the lock screen, and its settings. */
+/** What iOS has on the lock screen and in the widget, and its settings. */
 export const iosLockScreen = system;

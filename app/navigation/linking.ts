@@ -1,6 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 
+import { linkToOpen } from '@/lib/device/incoming-links';
 import type { Routes } from '@/lib/navigation/routes';
 
 import type { ScreenTable } from './screen-table';
@@ -31,4 +33,11 @@ const config = {
   },
 };
 
-export const linking = { prefixes: [createURL('/')], config } as LinkingOptions<Routes>;
+const linkDomain: unknown = Constants.expoConfig?.extra?.linkDomain;
+
+/** A browser uses only `config`: its address bar keeps the link through sign-in. */
+export const linking = {
+  prefixes: [createURL('/'), ...(typeof linkDomain === 'string' ? [`https://${linkDomain}`] : [])],
+  getInitialURL: linkToOpen,
+  config,
+} as LinkingOptions<Routes>;

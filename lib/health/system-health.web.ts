@@ -1,0 +1,3 @@
+import { createLocalHealthStore, type HealthStore } from './health-store';
+
+export const systemHealth: HealthStore = createLocalHealthStore(false);

@@ -1,0 +1,4 @@
+/** A browser has no home screen to draw on. */
+export function startWidget(): () => void {
+  return () => undefined;
+}
