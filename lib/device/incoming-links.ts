@@ -1,27 +1,25 @@
 import { Linking } from 'react-native';
 
-import { navigationRef } from '@/lib/navigation/navigation-ref';
-import { welcomed } from '@/lib/onboarding';
+import { LOCAL_PROFILE_ID, useProfile } from '@/lib/profiles/active-profile';
 
-/** What the next navigator opens: a link, nothing (`null`), or the link that launched the app. */
-let kept: string | null | undefined;
+/** `undefined` stands for the link that launched the app, and `null` for none. */
+let latest: string | null | undefined;
 
+/** What a navigator opens when it appears: at launch, or after signing in. */
 export async function linkToOpen(): Promise<string | null> {
-  return kept === undefined ? ((await Linking.getInitialURL()) ?? null) : kept;
+  return latest === undefined ? ((await Linking.getInitialURL()) ?? null) : latest;
 }
 
-/** Keeps a link that arrives while the welcome screen stands in the navigator's place. */
+/** Keeps the latest link, since the sign-in screen may be standing in the navigator's place. */
 export function keepLinks(): () => void {
-  const links = Linking.addEventListener('url', ({ url }) => {
-    if (!navigationRef.isReady()) kept = url;
-  });
-  // The system goes on reporting the launch link, which the next person did not ask for.
-  const stopWatching = welcomed.subscribe((isIn) => {
-    if (!isIn) kept = null;
+  const links = Linking.addEventListener('url', ({ url }) => (latest = url));
+  const stopWatching = useProfile.subscribe(({ id }, previous) => {
+    const hasSignedOut = id === LOCAL_PROFILE_ID && previous.id !== id;
+    if (hasSignedOut) latest = null;
   });
   return () => {
     links.remove();
     stopWatching();
-    kept = undefined;
+    latest = undefined;
   };
 }
