@@ -20,7 +20,7 @@ import { become, runningService, settle } from './people';
 
 // Only the native module is faked, so the library itself turns the layout into its tree.
 const mockDrawn = [];
-jest.mock('../../node_modules/react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('../../node_modules/react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
     getWidgetInfo: async (name) => (name === 'Week' ? [{ widgetId: 7 }] : []),
     drawWidgetById: ({ light }) => mockDrawn.push(light),

@@ -6,7 +6,7 @@ function configWith(settings) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('the id and build number reach both apps and the Live Activity extension', () => {
+test('the id and build number reach both apps and the widget extension', () => {
   const config = configWith({ APP_ID: 'org.example.dip', BUILD_NUMBER: '12' });
   expect(config.ios).toMatchObject({ bundleIdentifier: 'org.example.dip', buildNumber: '12' });
   expect(config.android).toMatchObject({ package: 'org.example.dip', versionCode: 12 });
