@@ -2,7 +2,7 @@ import vm from 'node:vm';
 
 import * as views from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
-import { AppRegistry, AppState } from 'react-native';
+import { AppRegistry } from 'react-native';
 
 import { useNotice } from '@/lib/notices/notices';
 import { welcomed } from '@/lib/onboarding';
@@ -14,6 +14,7 @@ import { startWidget } from '@/lib/widget/start-widget';
 import { readWidgetTimeline } from '@/lib/widget/widget-content';
 
 import { disk } from '../helpers/fake-sqlite';
+import { phone } from '../helpers/phone/phone';
 import { sessionAt } from '../helpers/sessions';
 import { iosLockScreen } from '../helpers/setup-lock-screen';
 import { become, runningService, settle } from './people';
@@ -101,7 +102,7 @@ test('a write that changes nothing in it spends no reload', async () => {
 
 test('leaving the app straight after a save does not wait for a timer', async () => {
   await saveSession(sessionAt('2027-01-06T07:00'));
-  AppState.addEventListener.mock.lastCall[1]('background');
+  phone.lock();
   await jest.advanceTimersByTimeAsync(0);
   expect(iosAt('2027-01-06T12:00')).toBe(week('1 week streak', 3));
 });
