@@ -82,6 +82,8 @@ const config: ExpoConfig = {
         ]
       : [],
   },
+  // By default, all that two screens share is loaded at launch.
+  experiments: { chunking: { mode: 'granular' } },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     [
