@@ -34,5 +34,3 @@ export const newChallengeSchema = fields.safeExtend({
   goal,
   timeZone: z.string().max(64),
 });
-
-export const invitationSchema = z.object({ personId: z.uuid() });

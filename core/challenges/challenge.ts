@@ -53,3 +53,7 @@ export function rankTotals(totals: Omit<Standing, 'rank'>[], goal: number): Stan
     .map((one) => ({ ...one, rank: 1 + scored.filter(({ total }) => total > one.total).length }))
     .sort((a, b) => a.rank - b.rank || a.person.handle.localeCompare(b.person.handle));
 }
+
+export function hasEnded({ endsAt }: Pick<Challenge, 'endsAt'>, now: number): boolean {
+  return endsAt <= now;
+}

@@ -4,8 +4,12 @@ import type { Session } from '@/core/sessions/session';
 /** Accepted friends and sent requests count together. */
 export const FREE_FRIENDS = 5;
 
-/** What someone is to the user: `sent` and `received` are requests, and the user did the blocking. */
-export type Relation = 'self' | 'none' | 'friend' | 'sent' | 'received' | 'blocked';
+/** `sent` and `received` are requests, and `blocked` is someone whom the user has blocked. */
+export const LISTED_RELATIONS = ['friend', 'sent', 'received', 'blocked'] as const;
+export type ListedRelation = (typeof LISTED_RELATIONS)[number];
+
+/** What someone is to the user. */
+export type Relation = ListedRelation | 'self' | 'none';
 
 export type Contact = Person & { relation: Relation };
 
@@ -31,12 +35,13 @@ export type FeedItem = SharedSession & {
 };
 
 /** `POST /snowflakes`. */
-export type SnowflakeRequest = { toId: string; sessionId: string };
+export type SnowflakeRequest = { sessionId: string };
 
 export const SNOWFLAKE_BOXES = ['received', 'sent'] as const;
 export type SnowflakeBox = (typeof SNOWFLAKE_BOXES)[number];
 
 export type Snowflake = {
+  id: string;
   /** The sender of a received snowflake, and the receiver of a sent one. */
   person: Person;
   session: Pick<SharedSession, 'id' | 'activity' | 'startedAt' | 'utcOffsetMin'>;

@@ -1,3 +1,11 @@
-export type FriendsTabRoutes = { Friends: undefined };
+export type FriendsTabRoutes = {
+  Friends: undefined;
+  FriendList: undefined;
+  Person: { handle: string };
+  Feed: undefined;
+  Snowflakes: undefined;
+  Challenges: undefined;
+  Challenge: { id: string };
+};
 
 export type FriendFormRoutes = { NewChallenge: undefined };

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { color } from '@/constants/theme';
+import type { Challenge } from '@/core/challenges/challenge';
+import { useServerWrite } from '@/hooks/social/use-server-write';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFormat } from '@/hooks/use-format';
+import { useToday } from '@/hooks/use-today';
+import { callApi } from '@/lib/api/call-api';
+import { attemptOnline } from '@/lib/api/show-api-failure';
+import { datesText, goalText, statusText } from '@/lib/challenges/challenge-words';
+import { confirm } from '@/lib/dialogs/confirm';
+
+import { Members } from './members';
+
+type Props = { challenge: Challenge };
+
+export function ChallengePage({ challenge }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { write, busy } = useServerWrite();
+  const { id, invitedBy } = challenge;
+
+  const leave = async (): Promise<void> => {
+    if (await attemptOnline(() => callApi('POST', `/challenges/${id}/leave`))) navigation.goBack();
+  };
+  const askToLeave = async (): Promise<void> => {
+    const [title, message] = [t('challenges.leaveTitle'), t('challenges.leaveMessage')];
+    if (await confirm({ title, message, action: t('challenges.leave') })) await leave();
+  };
+
+  return (
+    <>
+      <Card tinted>
+        <Text variant="figure" role="heading" aria-level={2}>
+          {goalText(challenge)}
+        </Text>
+        <Text color={color.textSoft}>{datesText(challenge, format)}</Text>
+        <Text variant="label" testID="challenge-status">
+          {statusText(challenge, today, format)}
+        </Text>
+      </Card>
+      {invitedBy ? (
+        <Section
+          title={t('challenges.invitedBy', { name: invitedBy.displayName })}
+          hint={t('challenges.joinNote')}
+        >
+          <Button
+            label={t('challenges.join')}
+            onPress={() => write(() => callApi('POST', `/challenges/${id}/join`))}
+            disabled={busy}
+            testID="challenge-join"
+          />
+          <Button
+            variant="secondary"
+            label={t('challenges.decline')}
+            onPress={leave}
+            testID="challenge-decline"
+          />
+        </Section>
+      ) : (
+        <>
+          <Members challenge={challenge} />
+          <Button
+            variant="danger"
+            label={t('challenges.leave')}
+            onPress={askToLeave}
+            testID="challenge-leave"
+          />
+        </>
+      )}
+    </>
+  );
+}
