@@ -1,4 +1,7 @@
 import { execSync } from 'node:child_process';
+import { mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
@@ -21,5 +24,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromium },
   },
-  webServer: { command: 'npm run serve', port: Number(port), env: { PORT: port } },
+  webServer: {
+    command: 'npm run serve',
+    port: Number(port),
+    env: { PORT: port, DATA_DIR: mkdtempSync(join(tmpdir(), 'rime-')), ADDRESS_LIMIT: '100000' },
+    timeout: 120_000,
+  },
 });

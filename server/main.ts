@@ -1,9 +1,53 @@
-import { serve } from '@hono/node-server';
+import { join } from 'node:path';
 
+import { serve } from '@hono/node-server';
+import { Hono } from 'hono';
+import { compress } from 'hono/compress';
+
+import { createApp } from './app';
+import { appLinks } from './app-links';
+import { readConfig, type Config } from './config';
+import type { Database } from './db/database';
+import { requestLog } from './http/request-log';
 import { webApp } from './web-app';
 
-const port = Number(process.env.PORT ?? 8080);
+const MIGRATIONS = join(__dirname, 'drizzle');
+const WEB_APP = join(__dirname, '../dist/web');
 
-serve({ fetch: webApp('dist/web').fetch, hostname: '127.0.0.1', port }, (address) =>
-  console.log(`Rime is running at http://localhost:${address.port}`),
-);
+/** Only the driver in use is loaded: the embedded database alone takes hundreds of megabytes. */
+async function openDatabase({ DATABASE_URL, DATA_DIR }: Config): Promise<Database> {
+  return DATABASE_URL
+    ? (await import('./db/postgres')).openPostgres(DATABASE_URL, MIGRATIONS)
+    : (await import('./db/embedded')).openEmbedded(DATA_DIR, MIGRATIONS);
+}
+
+function fail(error: Error): never {
+  console.error(`Rime could not start. ${error.message}`);
+  process.exit(1);
+}
+
+async function start(): Promise<void> {
+  const config = readConfig(process.env);
+  const database = await openDatabase(config);
+  const site = new Hono()
+    .use('/api/*', requestLog(console.log))
+    .use(compress())
+    .route('/', await createApp(database, config))
+    .route('/', appLinks(config))
+    .route('/', webApp(WEB_APP));
+
+  const server = serve(
+    { fetch: site.fetch, hostname: config.HOST, port: config.PORT },
+    ({ port }) => {
+      const host = config.HOST.includes(':') ? `[${config.HOST}]` : config.HOST;
+      console.log(`Rime is running at http://${host}:${port}`);
+    },
+  );
+  server.on('error', (error) => database.close().finally(() => fail(error)));
+
+  // Requests under way are answered first.
+  const stop = (): unknown => server.close(() => database.close().finally(() => process.exit()));
+  process.once('SIGINT', stop).once('SIGTERM', stop);
+}
+
+start().catch(fail);

@@ -1,0 +1,5 @@
+import { Hono } from 'hono';
+
+import type { Env } from '@/server/http/env';
+
+export const friendRoutes = new Hono<Env>();

@@ -1,0 +1,109 @@
+import { and, eq, inArray, max } from 'drizzle-orm';
+
+import type { Change, ChangeResult } from '@/core/api/sync';
+import { isSameVersion, merge } from '@/core/sync/merge';
+import type { SyncRecord } from '@/core/sync/record';
+import { RECORD_KINDS } from '@/core/sync/stamp';
+import { sha256 } from '@/server/accounts/secrets';
+import type { Db } from '@/server/db/database';
+import { excluded } from '@/server/db/excluded';
+import { syncCommits, syncRecords } from '@/server/db/schema/sync';
+
+import { changeChecker, type Envelope } from './changes';
+import { othersIds, project } from './projections';
+import { keyOf, recordOf, type RecordRow } from './rows';
+
+function externalKeyOf(record: SyncRecord): string | null {
+  const externalId = record.kind === 'session' && record.data?.externalId;
+  return externalId ? sha256(externalId) : null;
+}
+
+/** The stored versions of these records, and of any that came from the same watch messages. */
+async function readRelated(tx: Db, userId: string, changes: Change[]): Promise<RecordRow[]> {
+  const { kind, id, externalKey } = syncRecords;
+  const read = (...conditions: Parameters<typeof and>): Promise<RecordRow[]> =>
+    tx
+      .select()
+      .from(syncRecords)
+      .where(and(eq(syncRecords.userId, userId), ...conditions));
+  return [
+    ...(await read(
+      inArray(kind, RECORD_KINDS),
+      inArray(
+        id,
+        changes.map((change) => change.id),
+      ),
+    )),
+    ...(await read(
+      inArray(
+        externalKey,
+        changes.flatMap((change) => externalKeyOf(change) ?? []),
+      ),
+    )),
+  ];
+}
+
+async function store(tx: Db, userId: string, rows: Omit<RecordRow, 'seq'>[]): Promise<void> {
+  if (rows.length === 0) return;
+  const [last] = await tx
+    .select({ seq: max(syncCommits.lastSeq) })
+    .from(syncCommits)
+    .where(eq(syncCommits.userId, userId));
+  const lastSeq = last?.seq ?? 0;
+  const numbered = rows.map((row, index) => ({ ...row, seq: lastSeq + index + 1 }));
+  await tx
+    .insert(syncRecords)
+    .values(numbered)
+    .onConflictDoUpdate({
+      target: [syncRecords.userId, syncRecords.kind, syncRecords.id],
+      set: excluded(syncRecords),
+    });
+  await tx.insert(syncCommits).values({ userId, lastSeq: lastSeq + rows.length });
+  await project(tx, userId, numbered.map(recordOf));
+}
+
+/** Merges a phone's changes into what is stored. The caller holds the user's lock. */
+export async function push(
+  tx: Db,
+  userId: string,
+  sent: Envelope[],
+  now: number,
+): Promise<ChangeResult[]> {
+  const check = changeChecker(now);
+  const checked = sent.map((envelope) => ({ envelope, change: check(envelope) }));
+  const changes = checked.flatMap(({ change }) => ('code' in change ? [] : change));
+  const foreign = new Set(await othersIds(tx, userId, changes));
+  const related = await readRelated(tx, userId, changes);
+  const rows = new Map(related.map((row) => [keyOf(row), row]));
+  const firstFromWatch = new Map(related.map((row) => [row.externalKey, row.id]));
+  const written = new Map<string, RecordRow>();
+
+  const results = checked.map(({ envelope, change }): ChangeResult => {
+    const { kind, id } = envelope;
+    if ('code' in change) return { kind, id, status: 'refused', error: change };
+    if (foreign.has(id)) return { kind, id, status: 'refused', error: { code: 'not_found' } };
+
+    const { baseUpdatedAt, ...incoming } = change;
+    const row = rows.get(keyOf(change));
+    const stored = row && recordOf(row);
+    const watchKey = row?.externalKey ?? externalKeyOf(incoming);
+    const isRepeat = watchKey !== null && (firstFromWatch.get(watchKey) ?? id) !== id;
+    const record = isRepeat
+      ? { ...incoming, data: null, updatedAt: incoming.updatedAt + 1 }
+      : merge(stored, incoming, baseUpdatedAt);
+
+    if (!stored || !isSameVersion(stored, record)) {
+      const data = record.data && JSON.stringify(record.data);
+      const externalKey = isRepeat ? null : watchKey;
+      const next = { userId, kind, id, updatedAt: record.updatedAt, data, externalKey, seq: 0 };
+      rows.set(keyOf(next), next);
+      written.set(keyOf(next), next);
+      firstFromWatch.set(externalKey, id);
+    }
+    const isAsSent = isSameVersion(record, { ...incoming, updatedAt: envelope.updatedAt });
+    return isAsSent ? { kind, id, status: 'saved' } : { kind, id, status: 'superseded', record };
+  });
+
+  await store(tx, userId, [...written.values()]);
+  return results;
+}
