@@ -40,8 +40,8 @@ export function startImport(): Promise<boolean> {
     if (!file) return;
     dismissImport();
     await run('importing', async (onProgress) => {
-      const { importCsv } = await import('./import-csv');
-      const outcome = await importCsv(file, owner, onProgress);
+      const { csvWork } = await import('./csv-work');
+      const outcome = await csvWork.importCsv(file, owner, onProgress);
       useCsvJobs.setState({ lastImport: { owner, outcome } });
     });
   });
@@ -49,6 +49,8 @@ export function startImport(): Promise<boolean> {
 
 export function startExport(): Promise<boolean> {
   return attempt(() =>
-    run('exporting', async (onProgress) => (await import('./export-csv')).exportCsv(onProgress)),
+    run('exporting', async (onProgress) =>
+      (await import('./csv-work')).csvWork.exportCsv(onProgress),
+    ),
   );
 }

@@ -25,6 +25,11 @@ const CHECKING_SHARE = 0.25;
 
 async function checkRows(rows: readonly TableRow[], onProgress: OnProgress): Promise<Checked> {
   const read = rowReader(Date.now());
+  // Taken in rising order. Random ones would rewrite the id indexes all over, once per batch.
+  const ids = rows
+    .map(() => randomUUID())
+    .sort()
+    .reverse();
   const checked: Checked = { good: [], refused: [] };
   const check = async (slice: TableRow[]): Promise<void> => {
     await nextTurn();
@@ -33,7 +38,7 @@ async function checkRows(rows: readonly TableRow[], onProgress: OnProgress): Pro
         checked.refused.push({ line, problems: [row.problem] });
         continue;
       }
-      const result = read(row.cells, randomUUID());
+      const result = read(row.cells, ids.pop() ?? randomUUID());
       if (Array.isArray(result)) checked.refused.push({ line, problems: result });
       else checked.good.push({ line, session: result, placeName: readText(row.cells.place) });
     }
