@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { SignInFlow } from '@/components/account/sign-in-flow';
 import { LocaleSettings } from '@/components/settings/locale-settings';
-import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { color, radius, space } from '@/constants/theme';
 import { attempt } from '@/lib/notices/notices';
@@ -12,15 +11,9 @@ import { welcomed } from '@/lib/onboarding';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const footer = (
-    <Button
-      label={t('common.continue')}
-      onPress={() => attempt(() => welcomed.set(true))}
-      testID="skip-account"
-    />
-  );
+  const enter = (): Promise<boolean> => attempt(() => welcomed.set(true));
   return (
-    <Screen footer={footer}>
+    <SignInFlow onDone={enter} onSkip={enter}>
       <View style={styles.hero}>
         <Image source={require('@/assets/images/icon.png')} aria-hidden style={styles.mark} />
         <Text variant="figure" role="heading" aria-level={1}>
@@ -31,7 +24,7 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </View>
       <LocaleSettings />
-    </Screen>
+    </SignInFlow>
   );
 }
 
