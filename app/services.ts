@@ -24,7 +24,6 @@ const SERVICES: (() => Promise<Service>)[] = [
   async () => (await import('@/lib/account/start-account')).startAccount,
   async () => (await import('@/lib/logbook/start-record-cards')).startRecordCards,
   async () => (await import('@/lib/friends/start-social')).startSocial,
-  async () => (await import('@/lib/groups/start-event-alerts')).startEventAlerts,
   async () => (await import('@/lib/device/start-device-links')).startDeviceLinks,
   async () => preloadScreens,
 ];

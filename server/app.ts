@@ -13,7 +13,6 @@ import type { Config } from './config';
 import type { Database } from './db/database';
 import { databaseIdOf } from './db/identity';
 import { friendRoutes } from './friends/routes';
-import { groupRoutes } from './groups/routes';
 import type { Env } from './http/env';
 import { refusal, replyWithError } from './http/errors';
 import { placeRoutes } from './places/routes';
@@ -56,6 +55,5 @@ export async function createApp(database: Database, config: Config): Promise<Hon
   app.route('/', syncRoutes);
   app.route('/', placeRoutes);
   app.route('/', friendRoutes);
-  app.route('/', groupRoutes);
   return app.all('*', (c) => replyWithError(refusal('not_found'), c));
 }

@@ -1,8 +1,6 @@
 import { accountScreens } from '@/app/account/account-screens';
 import { friendFormScreens, friendsTabScreens } from '@/app/friends/friend-screens';
-import { groupFormScreens, groupTabScreens } from '@/app/groups/group-screens';
 import { historyScreens, shareScreens, statsTabScreens } from '@/app/logbook/logbook-screens';
-import { placeScreens } from '@/app/places/place-screens';
 import { planFormScreens, plansTabScreens } from '@/app/plans/plan-screens';
 import { TodayScreen } from '@/app/today/today-screen';
 import type { IconName } from '@/components/ui/icon';
@@ -33,7 +31,7 @@ export const TABS: Record<keyof TabRoutes, Tab> = {
   FriendsTab: {
     title: 'common.tabs.friends',
     icon: 'account-multiple-outline',
-    screens: { ...friendsTabScreens, ...groupTabScreens },
+    screens: friendsTabScreens,
   },
 };
 
@@ -58,7 +56,5 @@ export const ROOT_SCREENS: ScreenTable<Omit<RootRoutes, 'Tabs'>> = {
   ...planFormScreens,
   ...accountScreens,
   ...shareScreens,
-  ...placeScreens,
   ...friendFormScreens,
-  ...groupFormScreens,
 };

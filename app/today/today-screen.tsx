@@ -2,7 +2,6 @@ import { useCallback, useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SyncBanner } from '@/components/account/sync-banner';
-import { EventAlerts } from '@/components/groups/event-alerts';
 import { TodayPlans } from '@/components/plans/today-plans';
 import { RunBanner } from '@/components/timer/run-banner';
 import { RecentSessions } from '@/components/today/recent-sessions';
@@ -53,7 +52,6 @@ export function TodayScreen(): ReactElement {
       <WeekCard summary={summary} today={today} />
       <TodayPlans />
       <StartButtons />
-      <EventAlerts />
       <RecentSessions sessions={sessions} />
     </Screen>
   );

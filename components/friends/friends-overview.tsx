@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChallengeList } from '@/components/challenges/challenge-list';
-import { GroupsOverview } from '@/components/groups/groups-overview';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -59,7 +58,6 @@ export function FriendsOverview(): ReactElement {
       <Section title={t('challenges.title')} trailing={challenges.hasMore && seeAll('Challenges')}>
         <ChallengeList read={challenges.read} quiet />
       </Section>
-      <GroupsOverview />
     </>
   );
 }

@@ -4,9 +4,7 @@ import type { Activity } from '@/core/sessions/session';
 import type { CentiCelsius } from '@/core/temperature';
 import type { AccountRoutes } from '@/lib/account/account-routes';
 import type { FriendFormRoutes, FriendsTabRoutes } from '@/lib/friends/friend-routes';
-import type { GroupFormRoutes, GroupTabRoutes } from '@/lib/groups/group-routes';
 import type { HistoryRoutes, ShareRoutes, StatsTabRoutes } from '@/lib/logbook/logbook-routes';
-import type { PlaceRoutes } from '@/lib/places/place-routes';
 import type { PlanFormRoutes, PlansTabRoutes } from '@/lib/plans/plan-routes';
 
 export type TodayTabRoutes = HistoryRoutes & { Today: undefined; Settings: undefined };
@@ -15,15 +13,10 @@ export type TabRoutes = {
   TodayTab: NavigatorScreenParams<TodayTabRoutes> | undefined;
   PlansTab: NavigatorScreenParams<PlansTabRoutes> | undefined;
   StatsTab: NavigatorScreenParams<StatsTabRoutes> | undefined;
-  FriendsTab: NavigatorScreenParams<FriendsTabRoutes & GroupTabRoutes> | undefined;
+  FriendsTab: NavigatorScreenParams<FriendsTabRoutes> | undefined;
 };
 
-type FeatureFormRoutes = PlanFormRoutes &
-  AccountRoutes &
-  ShareRoutes &
-  PlaceRoutes &
-  FriendFormRoutes &
-  GroupFormRoutes;
+type FeatureFormRoutes = PlanFormRoutes & AccountRoutes & ShareRoutes & FriendFormRoutes;
 
 /** Forms, pickers and the running timer. They cover the tab bar. */
 export type RootRoutes = FeatureFormRoutes & {
@@ -49,8 +42,7 @@ export type Routes = RootRoutes &
   TodayTabRoutes &
   PlansTabRoutes &
   StatsTabRoutes &
-  FriendsTabRoutes &
-  GroupTabRoutes;
+  FriendsTabRoutes;
 
 declare global {
   namespace ReactNavigation {

@@ -14,8 +14,6 @@ import csv from './csv.json';
 import places from './places.json';
 import friends from './friends.json';
 import challenges from './challenges.json';
-import groups from './groups.json';
-import events from './events.json';
 import device from './device.json';
 
 export default {
@@ -35,7 +33,5 @@ export default {
   places,
   friends,
   challenges,
-  groups,
-  events,
   device,
 };

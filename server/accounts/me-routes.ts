@@ -5,7 +5,6 @@ import type { Me } from '@/core/api/account';
 import { deleteMeSchema, updateMeSchema } from '@/core/api/account-schema';
 import { withUsersLocked } from '@/server/db/lock-users';
 import { tokens, users } from '@/server/db/schema/users';
-import { handOverGroups } from '@/server/groups/hand-over';
 import type { Env } from '@/server/http/env';
 import { refusal } from '@/server/http/errors';
 import { readBody } from '@/server/http/input';
@@ -32,10 +31,7 @@ meRoutes.delete('/me', async (c) => {
     const [row] = await db.select().from(users).where(eq(users.id, user.id));
     if (!(await matchesPassword(password, row?.passwordHash))) throw refusal('wrong_password');
   });
-  await withUsersLocked(db, [user.id], async (tx) => {
-    await handOverGroups(tx, user.id);
-    await tx.delete(users).where(eq(users.id, user.id));
-  });
+  await withUsersLocked(db, [user.id], (tx) => tx.delete(users).where(eq(users.id, user.id)));
   return c.body(null, 204);
 });
 

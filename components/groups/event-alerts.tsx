@@ -1,3 +1,0 @@
-export function EventAlerts(): null {
-  return null;
-}

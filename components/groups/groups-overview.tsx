@@ -1,3 +1,0 @@
-export function GroupsOverview(): null {
-  return null;
-}

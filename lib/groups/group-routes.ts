@@ -1,3 +1,0 @@
-export type GroupTabRoutes = { Groups: undefined };
-
-export type GroupFormRoutes = { NewGroup: undefined };

@@ -1,3 +1,0 @@
-export function startEventAlerts(): () => void {
-  return () => undefined;
-}
