@@ -11,6 +11,7 @@ const untranspiled = [
   'expo',
   '@expo',
   '@gorhom',
+  '@exodus',
   'victory',
 ];
 

@@ -13,7 +13,6 @@ function nativeStrings(texts) {
   return {
     ios: {
       NSLocationWhenInUseUsageDescription: texts.location,
-      NSPhotoLibraryUsageDescription: texts.photos,
       NSHealthUpdateUsageDescription: texts.healthWrite,
       NSHealthShareUsageDescription: texts.healthRead,
       // SwiftUI looks a text up by its English wording.

@@ -27,12 +27,7 @@ test('Android claims the shared pages of the link domain, verified', async () =>
   const [{ data }] = filters.filter(({ $ }) => $?.['android:autoVerify'] === 'true');
   expect(
     data.map(({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`),
-  ).toEqual([
-    'https://rime.example.com/groups/',
-    'https://rime.example.com/events/',
-    'https://rime.example.com/challenges/',
-    'https://rime.example.com/friends',
-  ]);
+  ).toEqual(['https://rime.example.com/challenges/', 'https://rime.example.com/friends']);
 });
 
 test('Android gets the maps key', async () => {
@@ -68,7 +63,7 @@ test('the Android widget has a default name, and is woken every half hour', asyn
 
 test.each(LANGUAGES)('the system texts are there in %s', (language) => {
   const { system } = require(`@/locales/${language}/device.json`);
-  for (const key of ['location', 'photos', 'healthWrite', 'healthRead']) {
+  for (const key of ['location', 'healthWrite', 'healthRead']) {
     expect(iosStrings(language, 'InfoPlist')).toContain(system[key]);
   }
   expect(iosStrings(language, 'Localizable')).toContain(
@@ -79,6 +74,6 @@ test.each(LANGUAGES)('the system texts are there in %s', (language) => {
 
 test('a new language needs only its folder, and its punctuation is escaped', () => {
   expect(iosStrings('fr', 'InfoPlist')).toContain('"Près de \\"vous\\""');
-  expect(iosStrings('fr', 'InfoPlist')).toContain(english.system.photos);
+  expect(iosStrings('fr', 'InfoPlist')).toContain(english.system.healthWrite);
   expect(project.text(`${RES}/values-b+fr/strings.xml`)).toContain("L\\'été &amp; co");
 });

@@ -7,7 +7,7 @@ import { useProfile } from '@/lib/profiles/active-profile';
 import { shareLink } from '@/lib/social/share-link';
 
 type Props = {
-  /** The page's address on the user's server, such as `/groups/…`. */
+  /** The page's address on the user's server, such as `/challenges/…`. */
   path: string;
   label?: string;
 };

@@ -1,13 +1,11 @@
 import { eq } from 'drizzle-orm';
 
 import type { Settings } from '@/core/settings/settings';
+import { SETTINGS_ID } from '@/core/sync/record';
 import { transact } from '@/db/connection';
 import { profiles } from '@/db/schema/profiles';
 import { activeProfileId, loadProfile, useProfile } from '@/lib/profiles/active-profile';
 import { recordChanges } from '@/lib/sync/record-changes';
-
-/** A person has one settings record, synced under this id. */
-export const SETTINGS_ID = 'settings';
 
 export function currentSettings(): Settings {
   return useProfile.getState().settings;
