@@ -10,6 +10,8 @@ const clock = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 async function startPlan(page: Page, preset: string, units: string) {
+  // A plan's steps set records, and each opens the share card.
+  await page.addLocatorHandler(shown(page, 'share-done'), (done) => done.click());
   await firstRun(page, { at: new Date(morning(1, 1)).toISOString(), units });
   await shown(page, 'tab-PlansTab').click();
   await shown(page, `plan-preset-${preset}`).click();

@@ -1,17 +1,27 @@
 import type { ScreenTable } from '@/app/navigation/screen-table';
 import { onDemand } from '@/components/ui/on-demand';
-import type { StatsTabRoutes, HistoryRoutes, ShareRoutes } from '@/lib/logbook/logbook-routes';
-
-const component = onDemand(async () => () => null);
+import type { HistoryRoutes, ShareRoutes, StatsTabRoutes } from '@/lib/logbook/logbook-routes';
 
 export const statsTabScreens: ScreenTable<StatsTabRoutes> = {
-  Stats: { path: 'stats', title: 'common.appName', component },
+  Stats: {
+    path: 'stats',
+    title: 'common.tabs.stats',
+    component: onDemand(async () => (await import('./stats-screen')).StatsScreen),
+  },
 };
 
 export const historyScreens: ScreenTable<HistoryRoutes> = {
-  History: { path: 'history', title: 'common.appName', component },
+  History: {
+    path: 'history',
+    title: 'logbook.history.title',
+    component: onDemand(async () => (await import('./history-screen')).HistoryScreen),
+  },
 };
 
 export const shareScreens: ScreenTable<ShareRoutes> = {
-  Share: { path: 'share/:id', title: 'common.appName', component },
+  Share: {
+    path: 'share/:id',
+    title: 'logbook.share.title',
+    component: onDemand(async () => (await import('./share-screen')).ShareScreen),
+  },
 };

@@ -1,14 +1,15 @@
 import { useCallback, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
+import { MissingSession } from '@/components/logbook/missing-session';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import type { Session } from '@/core/sessions/session';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLiveRead } from '@/hooks/use-live-read';
+import { saveEdit } from '@/lib/logbook/edits';
 import { deleteWithUndo } from '@/lib/sessions/delete-with-undo';
 import { readSession } from '@/lib/sessions/session-reads';
-import { saveSession } from '@/lib/sessions/session-writes';
 
 import { SessionForm } from './session-form';
 
@@ -22,28 +23,31 @@ export function EditSessionForm({ id }: Props): ReactElement {
   const [session, setSession] = useState<Session>();
   if (stored && !session) setSession(stored);
 
-  useLayoutEffect(() => navigation.setOptions({ title: t('sessions.editTitle') }), [navigation, t]);
+  const isStored = Boolean(stored);
+  useLayoutEffect(() => {
+    const shareButton = (): ReactElement => (
+      <IconButton
+        icon="share-variant-outline"
+        label={t('logbook.share.title')}
+        onPress={() => navigation.navigate('Share', { id })}
+        testID="session-share"
+      />
+    );
+    navigation.setOptions({
+      title: t('sessions.editTitle'),
+      headerRight: isStored ? shareButton : undefined,
+    });
+  }, [navigation, t, id, isStored]);
 
   if (session) {
     return (
       <SessionForm
         initial={session}
-        onSave={saveSession}
+        onSave={saveEdit}
         onDelete={() => deleteWithUndo(stored ?? session)}
         onDone={navigation.goBack}
       />
     );
   }
-  return (
-    <Screen>
-      {stored === null && (
-        <EmptyState
-          icon="file-question-outline"
-          title={t('sessions.missingTitle')}
-          message={t('sessions.missingMessage')}
-          action={{ label: t('common.back'), onPress: navigation.goBack }}
-        />
-      )}
-    </Screen>
-  );
+  return <Screen>{stored === null && <MissingSession />}</Screen>;
 }
