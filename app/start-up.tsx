@@ -1,3 +1,6 @@
+// Set up before the first string, which may be the reason that start-up failed.
+import '@/lib/i18n/i18n';
+
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
