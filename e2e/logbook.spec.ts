@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
+import { signUp } from './helpers/account';
 import { firstRun, logSession, shown, swipe } from './helpers/app';
 
 test('acceptance check 10: the coldest water yet opens a share card', async ({ page }) => {
@@ -33,4 +34,22 @@ test('History filters in a sheet, and a swipe to the right shares', async ({ pag
   await swipe(page, shown(page, 'session-row'), 'right');
   await shown(page, 'row-share').click();
   await expect(shown(page, 'share-time')).toHaveText('12:00');
+});
+
+test('acceptance check 8: a subscription unlocks the heatmap and CSV export', async ({ page }) => {
+  await signUp(page);
+  await logSession(page);
+  await page.goto('/settings');
+  await shown(page, 'csv-export').click();
+  await expect(shown(page, 'buy-monthly')).toBeVisible();
+
+  await page.goto('/history');
+  await shown(page, 'locked-heatmap').click();
+  await shown(page, 'buy-monthly').click();
+  await expect(shown(page, 'heatmap')).toContainText('A session on 1 day');
+
+  await page.goto('/settings');
+  const download = page.waitForEvent('download');
+  await shown(page, 'csv-export').click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain('ice_bath');
 });
