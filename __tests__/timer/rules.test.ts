@@ -13,7 +13,7 @@ const at = (seconds) => Date.UTC(2027, 0, 6) + seconds * 1000;
 const CONTRAST = { activity: 'contrast', rounds: 2, heatSec: 600, coldSec: 60, changeoverSec: 30 };
 
 function runOf(setup = {}) {
-  const details = { id: randomUUID(), profileId: 1, waterTemp: 400 };
+  const details = { id: randomUUID(), profileId: 1, waterTemp: 400, placeId: null };
   return newRun({ ...defaultSetup('ice_bath'), targetSec: 120, ...setup }, details, at(0));
 }
 

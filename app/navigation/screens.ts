@@ -1,6 +1,7 @@
 import { accountScreens } from '@/app/account/account-screens';
 import { friendFormScreens, friendsTabScreens } from '@/app/friends/friend-screens';
 import { historyScreens, shareScreens, statsTabScreens } from '@/app/logbook/logbook-screens';
+import { placeScreens } from '@/app/places/place-screens';
 import { planFormScreens, plansTabScreens } from '@/app/plans/plan-screens';
 import { TodayScreen } from '@/app/today/today-screen';
 import type { IconName } from '@/components/ui/icon';
@@ -56,5 +57,6 @@ export const ROOT_SCREENS: ScreenTable<Omit<RootRoutes, 'Tabs'>> = {
   ...planFormScreens,
   ...accountScreens,
   ...shareScreens,
+  ...placeScreens,
   ...friendFormScreens,
 };

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SessionPlaceField } from '@/components/places/session-place-field';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -66,6 +67,7 @@ export function SessionForm({ initial, onSave, onDelete, onDone, children }: Pro
     <Screen footer={footer}>
       {children}
       <TimingFields form={form} />
+      <SessionPlaceField form={form} />
       <TemperatureFields form={form} />
       <DiaryFields form={form} />
       {onDelete && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/section';
 import { TemperatureInput } from '@/components/ui/temperature-input';
 import { asksFor } from '@/core/sessions/session-form-schema';
+import { useAirPrefill } from '@/hooks/places/use-air-prefill';
 import type { SessionFormApi } from '@/hooks/sessions/use-session-form';
 import { useFormat } from '@/hooks/use-format';
 
@@ -16,15 +17,22 @@ const FIELDS = [
   { name: 'airTemp', testID: 'field-air' },
 ] as const;
 
-export function TemperatureFields({ form: { control, errorAt, original } }: Props): ReactElement[] {
+export function TemperatureFields({ form }: Props): ReactElement[] {
+  const { control, errorAt, original } = form;
   const { t } = useTranslation();
   const { unitSymbol } = useFormat();
+  const airHint = useAirPrefill(form) ? t('places.airPrefilled') : undefined;
   const activity = useWatch({ control, name: 'activity' });
 
   return FIELDS.filter(({ name }) => asksFor(name, activity, original)).map(({ name, testID }) => {
     const label = t(`sessions.${name}`, { unit: unitSymbol });
     return (
-      <Section key={name} title={label} error={errorAt(name)}>
+      <Section
+        key={name}
+        title={label}
+        error={errorAt(name)}
+        hint={name === 'airTemp' ? airHint : undefined}
+      >
         <Controller
           control={control}
           name={name}

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PlaceField } from '@/components/places/place-field';
 import { SafetyReminder } from '@/components/safety/safety-reminder';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -10,6 +11,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { color } from '@/constants/theme';
 import { formatDuration } from '@/core/duration';
+import { usesPlaceWater } from '@/core/places/readings';
 import { hasPhase, type Activity } from '@/core/sessions/session';
 import type { SetupField } from '@/core/timer/setup';
 import { countedSeconds, stagesOf } from '@/core/timer/stages';
@@ -36,11 +38,12 @@ export function SetupForm({ activity, planId, children }: Props): ReactElement {
   const planTarget = usePlanTarget(planId, water.waterTemp);
   const isGuarded = guardsFromBegin.use();
   const [chosen, setChosen] = useState(() => rememberedSetup(activity));
-  const [followsPlan, setFollowsPlan] = useState(planId !== undefined);
+  const [wantsPlan, setFollowsPlan] = useState(planId !== undefined);
   const [wasRefused, setRefused] = useState(false);
 
+  const followsPlan = wantsPlan && planTarget !== null;
   // A plan's target depends on the water, so it is not shown or begun until both are read.
-  const isLoading = followsPlan && (planTarget === null || water.isLoading);
+  const isLoading = followsPlan && (planTarget === undefined || water.isLoading);
   const setup = followsPlan && planTarget ? { ...chosen, targetSec: planTarget.targetSec } : chosen;
   const waterError = wasRefused ? water.error : undefined;
 
@@ -50,7 +53,8 @@ export function SetupForm({ activity, planId, children }: Props): ReactElement {
   };
   const submit = async (): Promise<void> => {
     if (water.error) return setRefused(true);
-    await begin(setup, { waterTemp: water.waterTemp, remember: !followsPlan });
+    const { waterTemp, placeId } = water;
+    await begin(setup, { waterTemp, placeId, remember: !followsPlan });
     // The lead-in is the user's own choice, even when the target is a plan's.
     if (followsPlan) await attempt(() => rememberSetup(chosen));
   };
@@ -85,7 +89,9 @@ export function SetupForm({ activity, planId, children }: Props): ReactElement {
         <TargetField
           setup={setup}
           onChange={change}
-          plan={planTarget && { ...planTarget, followsPlan, follow: () => setFollowsPlan(true) }}
+          plan={
+            planTarget ? { ...planTarget, followsPlan, follow: () => setFollowsPlan(true) } : null
+          }
         />
       )}
       {hasPhase(activity, 'cold') && (
@@ -95,6 +101,12 @@ export function SetupForm({ activity, planId, children }: Props): ReactElement {
           staySec={activity === 'contrast' ? setup.coldSec : setup.targetSec}
         />
       )}
+      <PlaceField
+        value={water.placeId}
+        onChange={water.choosePlace}
+        showsWater={usesPlaceWater(activity)}
+        testID="timer-place"
+      />
       <Section title={t('timer.setup.beforeYouGo')}>
         <SetupRow
           field="leadInSec"

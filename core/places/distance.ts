@@ -13,3 +13,10 @@ export function distanceKm(from: Coordinates, to: Coordinates): number {
   const haversine = north + east * Math.cos(radians(from.lat)) * Math.cos(radians(to.lat));
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
+
+export function nearestFirst<Item extends Coordinates>(
+  items: readonly Item[],
+  from: Coordinates,
+): Item[] {
+  return [...items].sort((a, b) => distanceKm(from, a) - distanceKm(from, b));
+}

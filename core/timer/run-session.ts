@@ -49,6 +49,7 @@ export function sessionOf(run: Run, now: number): Session {
     targetSec: run.targetSec,
     rounds: run.activity === 'contrast' ? roundsOf(stages) : [],
     waterTemp: run.waterTemp,
+    placeId: run.placeId,
     source: 'timer',
   });
 }

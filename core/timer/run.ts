@@ -18,6 +18,7 @@ export type Run = {
   /** The counted time that was planned at Begin. */
   targetSec: number;
   waterTemp: CentiCelsius | null;
+  placeId: string | null;
   stages: Stage[];
   status: 'running' | 'paused' | 'finished';
   /** When the counted time began, or will begin after the lead-in. */
@@ -38,7 +39,7 @@ const CLOCK_TOLERANCE_MS = 500;
 
 export function newRun(
   setup: Setup,
-  details: Pick<Run, 'id' | 'profileId' | 'waterTemp'>,
+  details: Pick<Run, 'id' | 'profileId' | 'waterTemp' | 'placeId'>,
   now: number,
 ): Run {
   const stages = stagesOf(setup);

@@ -5,6 +5,7 @@ import type { CentiCelsius } from '@/core/temperature';
 import type { AccountRoutes } from '@/lib/account/account-routes';
 import type { FriendFormRoutes, FriendsTabRoutes } from '@/lib/friends/friend-routes';
 import type { HistoryRoutes, ShareRoutes, StatsTabRoutes } from '@/lib/logbook/logbook-routes';
+import type { PlaceRoutes } from '@/lib/places/place-routes';
 import type { PlanFormRoutes, PlansTabRoutes } from '@/lib/plans/plan-routes';
 
 export type TodayTabRoutes = HistoryRoutes & { Today: undefined; Settings: undefined };
@@ -16,7 +17,11 @@ export type TabRoutes = {
   FriendsTab: NavigatorScreenParams<FriendsTabRoutes> | undefined;
 };
 
-type FeatureFormRoutes = PlanFormRoutes & AccountRoutes & ShareRoutes & FriendFormRoutes;
+type FeatureFormRoutes = PlanFormRoutes &
+  AccountRoutes &
+  ShareRoutes &
+  PlaceRoutes &
+  FriendFormRoutes;
 
 /** Forms, pickers and the running timer. They cover the tab bar. */
 export type RootRoutes = FeatureFormRoutes & {

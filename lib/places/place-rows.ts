@@ -14,7 +14,7 @@ export async function readPlaceRows(
     .select()
     .from(places)
     .where(and(eq(places.profileId, owner), eq(places.isOwn, true)));
-  return rows.map(({ profileId, isOwn, ...place }) => place);
+  return rows.map(({ profileId, isOwn, sharedWater, ...place }) => place);
 }
 
 /** Stores the user's own places without stamping them, as when they come from the server. */

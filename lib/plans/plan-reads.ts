@@ -14,8 +14,9 @@ import type { Session } from '@/core/sessions/session';
 import type { CentiCelsius } from '@/core/temperature';
 import { db } from '@/db/connection';
 import { sessions } from '@/db/schema/sessions';
+import { readConditions, usualPlaceId } from '@/lib/places/usual-place';
 import { activeProfileId } from '@/lib/profiles/active-profile';
-import { readLatestSessions, readRecentWater } from '@/lib/sessions/session-reads';
+import { readLatestSessions } from '@/lib/sessions/session-reads';
 import { ownSessions, sessionColumns } from '@/lib/sessions/session-rows';
 
 import { readPlanRows } from './plan-rows';
@@ -52,11 +53,11 @@ export function readPlanSessions(plan: Plan): Promise<Session[]> {
 async function readState(plan: Plan, today: LocalDate): Promise<PlanState> {
   // In a colder plan the temperature is the thing to aim for, whatever it was last time.
   const followsWater = plan.type === 'minutes' && plan.endedAt === null;
-  const [log, reading] = await Promise.all([
+  const [log, conditions] = await Promise.all([
     readPlanSessions(plan),
-    followsWater ? readRecentWater(plan.activity, Date.now()) : null,
+    followsWater ? readConditions(plan.activity, usualPlaceId(plan.activity)) : null,
   ]);
-  return { ...replay(plan, log, today), recentWater: reading?.waterTemp ?? null };
+  return { ...replay(plan, log, today), recentWater: conditions?.water?.waterTemp ?? null };
 }
 
 export async function readPlanState(id: string, today: LocalDate): Promise<PlanState | null> {

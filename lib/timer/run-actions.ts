@@ -24,8 +24,9 @@ import { rememberSetup } from './remembered-setups';
 import { savedRun } from './run-store';
 
 export type BeginOptions = {
-  /** Carried to the form. */
+  /** The water and the place are carried to the form. */
   waterTemp?: CentiCelsius | null;
+  placeId?: string | null;
   /** Off for a target that the user did not choose, such as a plan's. */
   remember?: boolean;
 };
@@ -49,7 +50,7 @@ function change(transition: (run: Run, now: number) => Run | null): Promise<Run 
 /** Begins a run. A finished one that was never saved is saved in the same transaction. */
 export function beginRun(
   setup: Setup,
-  { waterTemp = null, remember = true }: BeginOptions = {},
+  { waterTemp = null, placeId = null, remember = true }: BeginOptions = {},
 ): Promise<BeginResult> {
   return inTurn(async () => {
     const invalid = invalidField(setup);
@@ -59,7 +60,8 @@ export function beginRun(
     if (unsaved && needsLateAnswer(unsaved)) return 'needs_late_answer';
 
     const now = Date.now();
-    const run = newRun(setup, { id: randomUUID(), profileId: activeProfileId(), waterTemp }, now);
+    const details = { id: randomUUID(), profileId: activeProfileId(), waterTemp, placeId };
+    const run = newRun(setup, details, now);
     await savedRun.set(run, async (tx) => {
       if (unsaved) await writeSessions(tx, [sessionOf(unsaved, now)], unsaved.profileId);
     });

@@ -1,0 +1,8 @@
+import { create } from 'zustand';
+
+import type { Place } from '@/core/places/place';
+
+export type PlaceRequest = { onPick: (place: Place) => void };
+
+/** What the field that opened the picker wants. Route params cannot hold a function. */
+export const usePlaceRequest = create<{ request: PlaceRequest | null }>(() => ({ request: null }));

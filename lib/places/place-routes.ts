@@ -1,0 +1,5 @@
+export type PlaceRoutes = {
+  Places: undefined;
+  NewPlace: { name?: string } | undefined;
+  EditPlace: { id: string };
+};
