@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { useProfile } from '@/lib/profiles/active-profile';
+import { activeProfileId } from '@/lib/profiles/active-profile';
+import { updateProfile } from '@/lib/profiles/update-profile';
 
 import { pass } from '../helpers/app';
 import { sessionAt } from '../helpers/sessions';
@@ -13,6 +14,6 @@ export const smallLog = () => [
 ];
 
 export async function setSubscribed(isPro: boolean) {
-  act(() => useProfile.setState({ user: { isPro } as any }));
+  await act(() => updateProfile(activeProfileId(), { user: { isPro } as any }));
   await pass();
 }
