@@ -46,6 +46,8 @@ test('acceptance check 8: a subscription unlocks the heatmap and CSV export', as
   await page.goto('/history');
   await shown(page, 'locked-heatmap').click();
   await shown(page, 'buy-monthly').click();
+  await expect(shown(page, 'subscribed')).toBeVisible();
+  await page.goBack();
   await expect(shown(page, 'heatmap')).toContainText('A session on 1 day');
 
   await page.goto('/settings');
