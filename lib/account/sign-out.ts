@@ -12,7 +12,7 @@ import {
   LOCAL_PROFILE_ID,
   useProfile,
 } from '@/lib/profiles/active-profile';
-import { announceProfileRemoved, profileKey } from '@/lib/profiles/profile-removed';
+import { profileKey } from '@/lib/profiles/profile-key';
 import { savedRun } from '@/lib/timer/run-store';
 
 /** A timer is saved to its owner's log, so they cannot leave until it is saved or discarded. */
@@ -45,5 +45,4 @@ export async function deleteAccount(password: string): Promise<void> {
   await removeToken(id);
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(profileKey(id, ''))));
-  await announceProfileRemoved(id);
 }
