@@ -6,12 +6,14 @@ import { compress } from 'hono/compress';
 
 import { createApp } from './app';
 import { appLinks } from './app-links';
+import { answerArguments } from './command-line';
 import { readConfig, type Config } from './config';
 import type { Database } from './db/database';
 import { requestLog } from './http/request-log';
 import { webApp } from './web-app';
 
-const MIGRATIONS = join(__dirname, 'drizzle');
+// Both paths hold for this file and for its bundle, dist/rime.js.
+const MIGRATIONS = join(__dirname, '../server/drizzle');
 const WEB_APP = join(__dirname, '../dist/web');
 
 /** Only the driver in use is loaded: the embedded database alone takes hundreds of megabytes. */
@@ -27,6 +29,9 @@ function fail(error: Error): never {
 }
 
 async function start(): Promise<void> {
+  const answer = answerArguments(process.argv.slice(2));
+  if (answer) return console.log(answer);
+
   const config = readConfig(process.env);
   const database = await openDatabase(config);
   const site = new Hono()

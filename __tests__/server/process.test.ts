@@ -13,9 +13,9 @@ const DATA_DIR = mkdtempSync(join(tmpdir(), 'rime-'));
 const started = [];
 
 /** The server as `npm start` runs it, on the embedded database. */
-async function start(settings = {}) {
+async function start(settings = {}, args = []) {
   const env = { PATH: process.env.PATH, DATA_DIR, PORT: '0', ...settings };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { env });
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts', ...args], { env });
   started.push(child);
   let output = '';
   const exited = once(child, 'close');
@@ -82,3 +82,9 @@ test('a server killed during writes keeps what it acknowledged, and its folder t
   second.child.kill('SIGTERM');
   expect(await second.exited).toEqual([0, null]);
 }, 240_000);
+
+test('an argument that the server does not know is refused, with the way to set a port', async () => {
+  const { exited, output } = await start({}, ['--port', '9000']);
+  expect(await exited).toEqual([1, null]);
+  expect(output()).toMatch(/does not know the argument --port[^]*PORT=8080/);
+});
