@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 
 import type { Config } from './config';
 
-const LINKED_PATHS = ['/challenges/*', '/friends*'];
+const LINKED_PATHS = ['/challenges/*', '/events/*', '/friends*', '/groups/*'];
 
 /** The files by which iOS and Android check that this domain's links may open the app. */
 export function appLinks({ APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Config): Hono {

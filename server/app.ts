@@ -1,8 +1,5 @@
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
-
-import { MAX_BODY_BYTES } from '@/core/api/errors';
 
 import { authRoutes } from './accounts/auth-routes';
 import { meRoutes } from './accounts/me-routes';
@@ -12,7 +9,11 @@ import { billingPlanRoutes, billingRoutes } from './billing/routes';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import { databaseIdOf } from './db/identity';
+import { eventRoutes } from './events/routes';
 import { friendRoutes } from './friends/routes';
+import { logoRoutes } from './groups/logos';
+import { groupRoutes } from './groups/routes';
+import { limitBody } from './http/body-limit';
 import type { Env } from './http/env';
 import { refusal, replyWithError } from './http/errors';
 import { placeRoutes } from './places/routes';
@@ -26,12 +27,7 @@ export async function createApp(database: Database, config: Config): Promise<Hon
 
   // The web app can be pointed at another server. There are no cookies for a page to borrow.
   app.use(cors({ maxAge: 7200 }));
-  app.use(
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: (c) => replyWithError(refusal('body_too_large'), c),
-    }),
-  );
+  app.use(limitBody);
   app.use((c, next) => {
     c.set('db', database.db);
     c.set('databaseId', databaseId);
@@ -47,6 +43,7 @@ export async function createApp(database: Database, config: Config): Promise<Hon
   });
   app.route('/', authRoutes);
   app.route('/', billingPlanRoutes);
+  app.route('/', logoRoutes);
 
   // Every route from here on needs a token.
   app.use(requireUser);
@@ -55,5 +52,7 @@ export async function createApp(database: Database, config: Config): Promise<Hon
   app.route('/', syncRoutes);
   app.route('/', placeRoutes);
   app.route('/', friendRoutes);
+  app.route('/', groupRoutes);
+  app.route('/', eventRoutes);
   return app.all('*', (c) => replyWithError(refusal('not_found'), c));
 }

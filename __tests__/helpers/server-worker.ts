@@ -52,11 +52,14 @@ async function start() {
   const configure = async (changes = {}) => {
     app = await createApp(database, readConfig({ ...settings, ...changes }));
   };
+  let queries = 0;
+  (database.db as any).session.logger = { logQuery: () => queries++ };
   const sql = async (text, values) => (await database.query(text, values)).rows;
 
   return {
     configure,
     sql,
+    queries: () => queries,
     routes: () => app.routes.map(({ method, path }) => ({ method, path })),
     async reset() {
       const tables = await sql("select tablename from pg_tables where schemaname = 'public'");

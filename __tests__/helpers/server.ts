@@ -100,6 +100,12 @@ export function testServer(settings: Record<string, string> = {}) {
     signUp,
     fetch,
     sql: (text: string, values?: unknown[]): Promise<any[]> => thread.ask('sql', text, values),
+    /** How many queries the routes run, outside transactions, during `work`. */
+    async countQueries(work: () => Promise<unknown>) {
+      const before = await thread.ask('queries');
+      await work();
+      return (await thread.ask('queries')) - before;
+    },
     routes: (): Promise<{ method: string; path: string }[]> => thread.ask('routes'),
     /** Restarts the app with other settings, on the same data, until the test ends. */
     configure: (changes: Record<string, string>) => thread.ask('configure', changes),

@@ -23,13 +23,13 @@ export type EventSummary = {
   place: MeetingPlace;
   host: Pick<Group, 'id' | 'name' | 'logoUrl'> | null;
   going: number;
+  maybe: number;
   /** The user's own. */
   answer: Answer | null;
 };
 
 export type EventDetails = EventSummary & {
-  maybe: number;
-  /** The latest reading at the place, while that is public. */
+  /** The latest reading at the place that the user may see. */
   water: WaterReading | null;
   canEdit: boolean;
   canSeeAttendees: boolean;

@@ -38,3 +38,6 @@ export function isOrganiser(role: Role | null): boolean {
 export function outranks(role: Role | null, other: Role): boolean {
   return role !== null && ROLES.indexOf(role) > ROLES.indexOf(other);
 }
+
+/** The most that a request with a logo can weigh: the picture in base64, and the other fields. */
+export const MAX_GROUP_BODY_BYTES = Math.ceil(MAX_LOGO_BYTES / 3) * 4 + 4096;

@@ -3,12 +3,12 @@ import { Hono } from 'hono';
 
 import type { Me } from '@/core/api/account';
 import { deleteMeSchema, updateMeSchema } from '@/core/api/account-schema';
-import { withUsersLocked } from '@/server/db/lock-users';
 import { tokens, users } from '@/server/db/schema/users';
 import type { Env } from '@/server/http/env';
 import { refusal } from '@/server/http/errors';
 import { readBody } from '@/server/http/input';
 
+import { deleteAccount } from './delete-account';
 import { limitGuesses } from './rate-limits';
 import { matchesPassword } from './secrets';
 import { presentedTokenHash } from './tokens';
@@ -31,7 +31,7 @@ meRoutes.delete('/me', async (c) => {
     const [row] = await db.select().from(users).where(eq(users.id, user.id));
     if (!(await matchesPassword(password, row?.passwordHash))) throw refusal('wrong_password');
   });
-  await withUsersLocked(db, [user.id], (tx) => tx.delete(users).where(eq(users.id, user.id)));
+  await deleteAccount(db, user.id);
   return c.body(null, 204);
 });
 

@@ -1,16 +1,16 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import { Hono } from 'hono';
 import { z } from 'zod';
 
 import type { PlacesReply, WaterReply } from '@/core/api/places';
 import { PLACE_NAME_MAX_LENGTH } from '@/core/places/place';
-import { latSchema, lonSchema } from '@/core/places/place-schema';
 import { places } from '@/server/db/schema/places';
 import { contains } from '@/server/db/text-search';
 import type { Env } from '@/server/http/env';
 import { found } from '@/server/http/errors';
 import { readId, readQuery } from '@/server/http/input';
 
+import { nearness, positionQuery } from './nearness';
 import { readingFor, readingsAt } from './water';
 
 const MAX_PLACES = 30;
@@ -18,8 +18,7 @@ const MAX_READINGS = 20;
 
 const search = z.object({
   q: z.string().trim().max(PLACE_NAME_MAX_LENGTH).default(''),
-  lat: z.coerce.number().pipe(latSchema).optional(),
-  lon: z.coerce.number().pipe(lonSchema).optional(),
+  ...positionQuery.partial().shape,
 });
 
 export const placeRoutes = new Hono<Env>();
@@ -27,15 +26,15 @@ export const placeRoutes = new Hono<Env>();
 placeRoutes.get('/places', async (c) => {
   const { db, user } = c.var;
   const { q, lat, lon } = readQuery(c, search);
-  // The cosine of the angle between two points on the globe grows as they get nearer.
-  const nearest = sql`sind(${lat}) * sind(${places.lat}) + cosd(${lat}) * cosd(${places.lat}) * cosd(${places.lon} - ${lon}) desc`;
+  const order =
+    lat === undefined || lon === undefined ? places.name : desc(nearness({ lat, lon }, places));
   const latest = readingsAt(db, { id: places.id, isPublic: true }, user.id).limit(1).as('latest');
   const rows = await db
     .select()
     .from(places)
     .leftJoinLateral(latest, sql`true`)
     .where(and(eq(places.isPublic, true), contains(places.name, q)))
-    .orderBy(lat === undefined || lon === undefined ? places.name : nearest)
+    .orderBy(order)
     .limit(MAX_PLACES);
 
   return c.json({
