@@ -89,6 +89,51 @@ test('an edit made during its own upload is not lost', async () => {
   expect(logOf(b)).toMatchObject([{ note: 'meanwhile' }]);
 });
 
+describe('after a lost reply', () => {
+  const session = dip();
+  const hidden = { ...session, visibility: 'private' as const };
+  async function syncUnheard(phone: number) {
+    network.losesReplies = true;
+    await expect(sync(phone)).rejects.toBeInstanceOf(UnreachableError);
+    network.losesReplies = false;
+  }
+
+  test('the retry leaves alone what another phone has shared since', async () => {
+    const [a, b] = await phones(0, 0);
+    await saveSession(hidden, a);
+    await syncUnheard(a);
+    await sync(b);
+    await saveSession(session, b);
+    await sync(b, a, b);
+    expect([...logOf(a), ...logOf(b)].map((row) => row.visibility)).toEqual(['friends', 'friends']);
+  });
+
+  test("the phone's next edit is no conflict with its own upload", async () => {
+    const [a] = await phones(0);
+    await saveSession(hidden, a);
+    await syncUnheard(a);
+    await saveSession(session, a);
+    await sync(a);
+    expect(logOf(a)).toMatchObject([{ visibility: 'friends' }]);
+    expect(await server.sql('select visibility from sessions')).toEqual([
+      { visibility: 'friends' },
+    ]);
+  });
+
+  test('what another phone hid meanwhile stays hidden', async () => {
+    const [a, b] = await phones(0, 0);
+    await saveSession(session, a);
+    await sync(a, b);
+    await saveSession(hidden, b);
+    await sync(b);
+    await saveSession({ ...session, note: 'first' }, a);
+    await syncUnheard(a);
+    await saveSession({ ...session, note: 'second' }, a);
+    await sync(a);
+    expect(logOf(a)).toMatchObject([{ note: 'second', visibility: 'private' }]);
+  });
+});
+
 test('a phone uploads again to a server that has lost its data', async () => {
   const [a] = await phones(0);
   await saveSession(dip(), a);

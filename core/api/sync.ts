@@ -11,6 +11,8 @@ export const CLOCK_TOLERANCE_MS = 60_000;
 export type Change = SyncRecord & {
   /** The `updatedAt` of the server's version that was edited, or `null` if none was known. */
   baseUpdatedAt: number | null;
+  /** The log that it was made in. Changes with the same one and the same token never conflict. */
+  profileId?: number;
 };
 
 /** `POST /sessions/sync` pushes and pulls every kind of record. */

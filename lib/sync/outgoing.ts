@@ -33,7 +33,7 @@ export async function readOutgoing(tx: Transaction, owner: number): Promise<Chan
     const contents = await RECORD_STORES[kind].read(tx, owner, ids);
     for (const { id, updatedAt, baseUpdatedAt } of ofKind) {
       const data = contents.get(id) ?? null;
-      changes.push({ kind, id, updatedAt, baseUpdatedAt, data } as Change);
+      changes.push({ kind, id, updatedAt, baseUpdatedAt, profileId: owner, data } as Change);
     }
   }
   return withinBodyLimit(changes);

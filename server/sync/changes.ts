@@ -15,6 +15,7 @@ const envelope = z.object({
   id: z.string().max(100),
   updatedAt: z.int().min(0),
   baseUpdatedAt: z.int().min(0).nullable(),
+  profileId: z.int().optional(),
   data: z.unknown(),
 });
 

@@ -1,7 +1,7 @@
 import { and, eq, inArray, max } from 'drizzle-orm';
 
 import type { Change, ChangeResult } from '@/core/api/sync';
-import { isSameVersion, merge } from '@/core/sync/merge';
+import { isSameVersion } from '@/core/sync/merge';
 import type { SyncRecord } from '@/core/sync/record';
 import { RECORD_KINDS } from '@/core/sync/stamp';
 import { sha256 } from '@/server/accounts/secrets';
@@ -11,6 +11,7 @@ import { syncCommits, syncRecords } from '@/server/db/schema/sync';
 
 import { changeChecker, type Envelope } from './changes';
 import { othersIds, project } from './projections';
+import { mergeUpload } from './retries';
 import { keyOf, recordOf, type RecordRow } from './rows';
 
 function externalKeyOf(record: SyncRecord): string | null {
@@ -65,7 +66,7 @@ async function store(tx: Db, userId: string, rows: Omit<RecordRow, 'seq'>[]): Pr
 /** Merges a phone's changes into what is stored. The caller holds the user's lock. */
 export async function push(
   tx: Db,
-  userId: string,
+  { userId, tokenHash }: { userId: string; tokenHash: string },
   sent: Envelope[],
   now: number,
 ): Promise<ChangeResult[]> {
@@ -83,19 +84,19 @@ export async function push(
     if ('code' in change) return { kind, id, status: 'refused', error: change };
     if (foreign.has(id)) return { kind, id, status: 'refused', error: { code: 'not_found' } };
 
-    const { baseUpdatedAt, ...incoming } = change;
+    const incoming = { kind, id, updatedAt: change.updatedAt, data: change.data } as SyncRecord;
     const row = rows.get(keyOf(change));
-    const stored = row && recordOf(row);
     const watchKey = row?.externalKey ?? externalKeyOf(incoming);
     const isRepeat = watchKey !== null && (firstFromWatch.get(watchKey) ?? id) !== id;
+    const { merged, ...history } = mergeUpload(row, { incoming, envelope, tokenHash });
     const record = isRepeat
       ? { ...incoming, data: null, updatedAt: incoming.updatedAt + 1 }
-      : merge(stored, incoming, baseUpdatedAt);
+      : merged;
 
-    if (!stored || !isSameVersion(stored, record)) {
+    if (!row || !isSameVersion(recordOf(row), record)) {
       const data = record.data && JSON.stringify(record.data);
       const externalKey = isRepeat ? null : watchKey;
-      const next = { userId, kind, id, updatedAt: record.updatedAt, data, externalKey, seq: 0 };
+      const next = { ...record, ...history, userId, data, externalKey, seq: 0 };
       rows.set(keyOf(next), next);
       written.set(keyOf(next), next);
       firstFromWatch.set(externalKey, id);

@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 
 import { CLOCK_TOLERANCE_MS, MAX_BATCH, type SyncReply } from '@/core/api/sync';
+import { presentedTokenHash } from '@/server/accounts/tokens';
 import { withUsersLocked } from '@/server/db/lock-users';
 import type { Env } from '@/server/http/env';
 import { refusal } from '@/server/http/errors';
@@ -15,6 +16,7 @@ export const syncRoutes = new Hono<Env>().post('/sessions/sync', async (c) => {
   const { db, user, databaseId } = c.var;
   const { cursor, sentAt, changes } = await readBody(c, syncRequestSchema);
   if (changes.length > MAX_BATCH) throw refusal('batch_too_large');
+  const sender = { userId: user.id, tokenHash: presentedTokenHash(c) };
   const serverTime = Date.now();
   const clockOff = Math.abs(sentAt - serverTime) > CLOCK_TOLERANCE_MS;
 
@@ -22,7 +24,7 @@ export const syncRoutes = new Hono<Env>().post('/sessions/sync', async (c) => {
   const reply = await withUsersLocked(db, [user.id], async (tx): Promise<SyncReply> => {
     const position = await positionOf(tx, user.id, cursor);
     const results =
-      clockOff || changes.length === 0 ? [] : await push(tx, user.id, changes, serverTime);
+      clockOff || changes.length === 0 ? [] : await push(tx, sender, changes, serverTime);
     const page = await pull(tx, user.id, position ?? 0);
     const reported = new Set(results.filter(({ status }) => status !== 'refused').map(keyOf));
     const records = page.records.filter((record) => !reported.has(keyOf(record)));

@@ -18,6 +18,9 @@ export const syncRecords = pgTable(
     data: text('data'),
     /** The hash of a watch session's `externalId`. It outlives a deletion. */
     externalKey: text('external_key'),
+    /** Fingerprints of the phone whose contents these are, and of the latest uploads taken. */
+    author: text('author'),
+    uploads: text('uploads').array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.kind, table.id] }),
