@@ -102,6 +102,21 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     expect(phone.heard).toMatchObject([{ sound: 'default' }]);
   });
 
+  test('Finish takes the delivered cues out of the tray, and leaves a reminder there', async () => {
+    await app.notifications.schedule(BEGIN_AT + 1000, 'Dip', {
+      id: 'plan:0',
+      kind: 'plan_reminder',
+    });
+    await begin();
+    lock();
+    await until(200);
+    await unlock();
+    expect(system.presented.size).toBe(4);
+    await app.finishRun();
+    await pass(0);
+    expect([...system.presented.keys()]).toEqual(['plan:0']);
+  });
+
   test('cues outlive a reboot', async () => {
     await begin();
     await until(10);

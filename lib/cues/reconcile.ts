@@ -36,11 +36,15 @@ async function arm({ id, kind, dueAt, title, body }: PlannedCue): Promise<void> 
   handedOver.add(id);
 }
 
+function isStale(id: string, cues: PlannedCue[]): boolean {
+  return id.startsWith(ID_PREFIX.cue) && !cues.some((cue) => cue.id === id);
+}
+
 async function matchSchedule(): Promise<void> {
   const pending = (await notifications.pendingIds()).filter((id) => id.startsWith(ID_PREFIX.cue));
   pending.forEach((id) => handedOver.add(id));
   const cues = plannedCues();
-  const stale = pending.filter((id) => !cues.some((cue) => cue.id === id));
+  const stale = pending.filter((id) => isStale(id, cues));
   // Cancelling comes first, to stay within the 64 that iOS keeps. One failure stops nothing else.
   const cancelled = await Promise.allSettled(stale.map((id) => notifications.cancel(id)));
   const armed = await Promise.allSettled(
@@ -51,9 +55,11 @@ async function matchSchedule(): Promise<void> {
 }
 
 /** Makes the system's schedule match the saved run. A failure is stored for the screen, not thrown. */
-export function reconcileCues(): Promise<void> {
-  return inTurn(matchSchedule).then(
+export async function reconcileCues(): Promise<void> {
+  await inTurn(matchSchedule).then(
     () => useSchedulingFailure.setState({ cause: null }),
     (error: unknown) => useSchedulingFailure.setState({ cause: causeOf(error) }),
   );
+  // Out of turn and with no warning, since a cue left in the tray must delay or silence nothing.
+  await notifications.dismiss((id) => isStale(id, plannedCues())).catch(() => undefined);
 }

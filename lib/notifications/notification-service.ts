@@ -15,6 +15,8 @@ export type NotificationService = {
   /** Asks if the system still allows asking, and tells whether notifications can be shown. */
   requestPermission: () => Promise<boolean>;
   pendingIds: () => Promise<string[]>;
+  /** Takes the delivered ones whose id passes the test out of the tray. */
+  dismiss: (isOver: (id: string) => boolean) => Promise<void>;
 };
 
 /** Something that would silence or delay a cue. Its wording is under `cues.problems.<id>`. */

@@ -1,7 +1,9 @@
 import {
   SchedulableTriggerInputTypes,
   cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   type NotificationContentInput,
@@ -60,5 +62,10 @@ export const notifications: NotificationService = {
 
   async pendingIds() {
     return (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+  },
+
+  async dismiss(isOver) {
+    const ids = (await getPresentedNotificationsAsync()).map(({ request }) => request.identifier);
+    await Promise.all(ids.filter(isOver).map((id) => dismissNotificationAsync(id)));
   },
 };

@@ -9,4 +9,5 @@ export const notifications: NotificationService = {
   cancel: async (id) => cancelSound(id),
   requestPermission: async () => false,
   pendingIds: async () => scheduledSoundIds(),
+  dismiss: async () => undefined,
 };

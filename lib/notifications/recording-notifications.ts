@@ -27,5 +27,6 @@ export function createRecordingNotifications(permitted = true): RecordingNotific
       return permitted;
     },
     pendingIds: async () => [...pending.keys()],
+    dismiss: async () => undefined,
   };
 }
