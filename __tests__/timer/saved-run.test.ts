@@ -141,3 +141,11 @@ describe('the tick', () => {
     hooks.forEach(({ unmount }) => unmount());
   });
 });
+
+test('signing in while Pause is being saved loses neither, and takes no other account’s run', async () => {
+  await begin();
+  await until(30);
+  await Promise.all([app.pauseRun(), app.adoptRun(7)]);
+  expect(app.savedRun.get()).toMatchObject({ status: 'paused', profileId: 7 });
+  expect(await app.adoptRun(8)).toMatchObject({ profileId: 7 });
+});

@@ -16,7 +16,7 @@ import {
 } from '@/lib/profiles/active-profile';
 import { correctClock, uploadAgain } from '@/lib/sync/corrections';
 import { recordChanges } from '@/lib/sync/record-changes';
-import { savedRun } from '@/lib/timer/run-store';
+import { adoptRun } from '@/lib/timer/run-actions';
 
 import { builtInServer, chosenServer, parseServerAddress } from './server-address';
 
@@ -70,9 +70,7 @@ async function enter(arrival: Arrival): Promise<void> {
   await saveToken(id, reply.token);
   await chosenServer.set(serverUrl === parseServerAddress(builtInServer()) ? null : serverUrl);
   await chosenProfileId.set(id);
-  // A timer begun with no account would otherwise be saved out of sight.
-  const run = savedRun.get();
-  if (run?.profileId === LOCAL_PROFILE_ID) await savedRun.set({ ...run, profileId: id });
+  await adoptRun(id);
   await loadProfile();
 }
 

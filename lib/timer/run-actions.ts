@@ -16,7 +16,7 @@ import {
 } from '@/core/timer/run';
 import { needsLateAnswer, sessionOf, withLateAnswer } from '@/core/timer/run-session';
 import { invalidField, type Setup } from '@/core/timer/setup';
-import { activeProfileId } from '@/lib/profiles/active-profile';
+import { activeProfileId, LOCAL_PROFILE_ID } from '@/lib/profiles/active-profile';
 import { writeSessions } from '@/lib/sessions/session-writes';
 
 import { withSteadyClock } from './clock-watch';
@@ -80,6 +80,11 @@ export const discardRun = (): Promise<Run | null> => change(() => null);
 
 export function answerLateFinish(answer: LateAnswer): Promise<Run | null> {
   return change((run) => withLateAnswer(run, answer));
+}
+
+/** Gives a run that was begun with no account to this profile, so that it is not saved out of sight. */
+export function adoptRun(profileId: number): Promise<Run | null> {
+  return change((run) => (run.profileId === LOCAL_PROFILE_ID ? { ...run, profileId } : run));
 }
 
 /** Saves how far the run has come, so that no change of the clock can take it back. */
