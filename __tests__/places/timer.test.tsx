@@ -9,7 +9,8 @@ import { isShown, part } from '@/__tests__/timer/screens';
 import { Stack } from '@/app/navigation/stack';
 import { SetupForm } from '@/components/timer/setup-form';
 import { readPlaceRows } from '@/lib/places/place-rows';
-import { savePlace } from '@/lib/places/place-writes';
+import { removePlace, savePlace } from '@/lib/places/place-writes';
+import { chooseUsualPlace } from '@/lib/places/usual-place';
 import { readCurrentStates } from '@/lib/plans/plan-reads';
 import { startPlan } from '@/lib/plans/plan-writes';
 import { readLatestSessions } from '@/lib/sessions/session-reads';
@@ -22,6 +23,8 @@ const sessions = [
   sessionAt('2027-01-05T08:00', { placeId: pier.id, waterTemp: 150 }),
   sessionAt('2027-01-05T18:00', { waterTemp: 1000 }),
 ];
+const terms = { startValue: 120, stepPerWeek: 15, weeks: 4, daysPerWeek: 3 };
+const plan = { ...terms, type: 'minutes', activity: 'ice_bath', usualWaterTemp: 1000 };
 const prepare = () => Promise.all([pier, lake].map(savePlace));
 
 async function choose(name) {
@@ -46,14 +49,32 @@ it('uses the chosen place’s water and no other, and carries the place into the
 });
 
 it('shortens a plan’s target for the water at the chosen place', async () => {
-  const terms = { startValue: 120, stepPerWeek: 15, weeks: 4, daysPerWeek: 3 };
-  const plan = { ...terms, type: 'minutes', activity: 'ice_bath', usualWaterTemp: 1000 };
   await openApp({ path: '/plans', sessions, prepare: () => prepare().then(() => startPlan(plan)) });
   await tap('plan-begin');
   expect(part('timer-target')).toHaveTextContent('2:00');
   await choose('Pier');
   expect(part('timer-target')).toHaveTextContent('0:45');
   expect(await readCurrentStates('2027-01-06')).toMatchObject([{ recentWater: 150 }]);
+});
+
+it.each([
+  ['carries the plan’s place and its water', async () => {}, { placeId: pier.id, waterTemp: 150 }],
+  [
+    'leaves out a deleted place',
+    () => removePlace({ id: pier.id, isOwn: true }),
+    { placeId: null },
+  ],
+])('“Log as planned” %s', async (_name, afterwards, saved) => {
+  const prepareAll = async () => {
+    await prepare();
+    await startPlan(plan);
+    await chooseUsualPlace('ice_bath', pier.id);
+    await afterwards();
+  };
+  await openApp({ path: '/plans', sessions, prepare: prepareAll });
+  await tap('plan-log');
+  await tap('session-save');
+  expect(await readLatestSessions(1)).toMatchObject([saved]);
 });
 
 it('shows the ordinary setup when its plan is gone', async () => {
