@@ -181,3 +181,28 @@ test('on the real clock with the tab hidden, sound starts at both cue times', as
   expect(Math.abs(onsets[0] - begunAt - 5000)).toBeLessThan(1000);
   expect(Math.abs(onsets[1] - begunAt - 10_000)).toBeLessThan(1000);
 });
+
+test('on the smallest phone, the cue warning and the whole face show in every state', async ({
+  page,
+}) => {
+  const expectNothingHidden = async () => {
+    for (const id of ['timer-phase', 'timer-stage-clock', 'timer-elapsed', 'cue-problem-browser']) {
+      await expect(shown(page, id)).toBeInViewport({ ratio: 1 });
+    }
+  };
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSetup(page, 'contrast');
+  await begin(page);
+  await page.clock.resume();
+  await expectNothingHidden();
+
+  await shown(page, 'timer-pause').click();
+  await expect(shown(page, 'timer-paused')).toBeVisible();
+  await expectNothingHidden();
+
+  await shown(page, 'timer-resume').click();
+  await expect(shown(page, 'timer-pause')).toBeVisible();
+  await lockUntil(page, after(2000));
+  await expect(shown(page, 'timer-times-up')).toBeVisible();
+  await expectNothingHidden();
+});

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { color, radius, size, space } from '@/constants/theme';
 
-import { RUN_BUTTON_HEIGHT } from './run-button';
+import { useRunButtonHeight } from './run-button';
 import { VEIL } from './run-look';
 
 type Props = { onUnlock: () => void };
@@ -29,6 +29,7 @@ function isWithoutTouch({ nativeEvent }: GestureResponderEvent): boolean {
 /** The splash guard's one control. A screen reader activates it with no hold. */
 export function HoldToUnlock({ onUnlock }: Props): ReactElement {
   const { t } = useTranslation();
+  const minHeight = useRunButtonHeight();
   const [held] = useState(() => new Animated.Value(0));
   const [mayMove, setMayMove] = useState(false);
 
@@ -52,7 +53,7 @@ export function HoldToUnlock({ onUnlock }: Props): ReactElement {
       onPressIn={fill}
       onPressOut={() => held.setValue(0)}
       testID="timer-unlock"
-      style={styles.button}
+      style={[styles.button, { minHeight }]}
     >
       <Animated.View
         testID="timer-unlock-fill"
@@ -73,7 +74,6 @@ export function HoldToUnlock({ onUnlock }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: RUN_BUTTON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.gap,

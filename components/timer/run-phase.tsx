@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { color, radius, space } from '@/constants/theme';
 import type { Activity } from '@/core/sessions/session';
+import { useIsShortScreen } from '@/hooks/timer/use-short-screen';
 import { useRunValue } from '@/lib/timer/run-tick';
 
 import { phaseName } from './run-look';
@@ -17,13 +18,17 @@ export function RunPhase({ activity, isPaused }: Props): ReactElement {
   const name = useRunValue((view) => phaseName(view, activity));
   const round = useRunValue(({ round, rounds }) => t('timer.run.round', { round, rounds }));
   const timeIsUp = useRunValue((view) => view.timeIsUp);
+  const isShort = useIsShortScreen();
+  const [large, medium] = isShort
+    ? (['figure', 'header'] as const)
+    : (['display', 'figure'] as const);
 
   const notice = (title: string, message: string, ink: string, testID: string): ReactElement => (
-    <View testID={testID} style={styles.notice}>
-      <Text variant="display" color={ink} centered maxFontSizeMultiplier={1.2}>
+    <View testID={testID} style={[styles.notice, isShort && styles.tightNotice]}>
+      <Text variant={large} color={ink} centered maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
-      <Text variant={isPaused ? 'body' : 'figure'} color={ink} centered>
+      <Text variant={isPaused ? 'body' : medium} color={ink} centered>
         {message}
       </Text>
     </View>
@@ -41,14 +46,20 @@ export function RunPhase({ activity, isPaused }: Props): ReactElement {
           color.dangerText,
           'timer-times-up',
         )}
-      <View role="heading" aria-level={1} accessible testID="timer-phase">
+      <View
+        role="heading"
+        aria-level={1}
+        accessible
+        testID="timer-phase"
+        style={isShort && styles.oneLine}
+      >
         {activity === 'contrast' && (
           <Text variant="header" color={color.onSolid} centered testID="timer-round">
             {round}
           </Text>
         )}
         <Text
-          variant={isPaused || timeIsUp ? 'figure' : 'display'}
+          variant={isPaused || timeIsUp ? medium : large}
           color={color.onSolid}
           centered
           maxFontSizeMultiplier={1.2}
@@ -66,5 +77,13 @@ const styles = StyleSheet.create({
     marginBottom: space.gap,
     borderRadius: radius.hero,
     backgroundColor: color.page,
+  },
+  tightNotice: { paddingVertical: space.xs, marginBottom: 0 },
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: space.card,
   },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/theme';
 import type { Run } from '@/core/timer/run';
+import { useIsShortScreen } from '@/hooks/timer/use-short-screen';
 import { useSplashGuard } from '@/hooks/timer/use-splash-guard';
 import { useRunValue } from '@/lib/timer/run-tick';
 
@@ -26,6 +27,8 @@ export function RunningTimer({ run }: Props): ReactElement {
   const backgroundColor = useRunValue(groundOf);
   const [isGuarded, setGuarded] = useSplashGuard();
   const isContrast = run.activity === 'contrast';
+  const isShort = useIsShortScreen();
+  const gap = isShort ? space.gap : space.card;
 
   return (
     <View
@@ -39,14 +42,18 @@ export function RunningTimer({ run }: Props): ReactElement {
       <View style={styles.header}>
         {!isGuarded && <RunHeader onGuard={() => setGuarded(true)} />}
       </View>
-      <ScrollView contentContainerStyle={styles.content} style={isGuarded && styles.untouchable}>
-        <View style={styles.face}>
+      <View style={[styles.middle, { gap }, isGuarded && styles.untouchable]}>
+        {/* Only very large text makes the face scroll. A warning stands outside it, always whole. */}
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={[styles.face, { gap: isShort ? space.xs : space.gap }]}
+        >
           <RunPhase activity={run.activity} isPaused={run.status === 'paused'} />
           <RunClock isContrast={isContrast} />
-        </View>
+        </ScrollView>
         <CueProblems only="worst" />
-      </ScrollView>
-      <View style={styles.controls}>
+      </View>
+      <View style={[styles.controls, { gap, paddingTop: gap }]}>
         {isGuarded ? (
           <HoldToUnlock onUnlock={() => setGuarded(false)} />
         ) : (
@@ -60,8 +67,8 @@ export function RunningTimer({ run }: Props): ReactElement {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   header: { minHeight: 56, justifyContent: 'center' },
-  content: { flexGrow: 1, gap: space.card, paddingHorizontal: space.gutter },
+  middle: { flex: 1, paddingHorizontal: space.gutter },
   untouchable: { pointerEvents: 'none' },
-  face: { flexGrow: 1, justifyContent: 'center', gap: space.gap },
-  controls: { gap: space.card, padding: space.gutter },
+  face: { flexGrow: 1, justifyContent: 'center' },
+  controls: { padding: space.gutter },
 });

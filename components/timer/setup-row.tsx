@@ -20,14 +20,9 @@ export function SetupRow({ field, hint, setup, onChange }: Props): ReactElement 
   const time = value === 0 ? t('timer.setup.off') : formatDuration(value);
   return (
     <Card style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong">{label}</Text>
-        {hint ? (
-          <Text variant="note" color={color.textSoft}>
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="strong" style={styles.label}>
+        {label}
+      </Text>
       <View style={styles.stepper}>
         <Stepper
           label={label}
@@ -39,12 +34,18 @@ export function SetupRow({ field, hint, setup, onChange }: Props): ReactElement 
           </Text>
         </Stepper>
       </View>
+      {hint ? (
+        <Text variant="note" color={color.textSoft} style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  words: { flexGrow: 1000, flexBasis: 120 },
+  label: { flexGrow: 1000 },
   stepper: { flexGrow: 1, flexBasis: 184 },
+  hint: { width: '100%' },
 });
