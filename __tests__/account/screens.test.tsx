@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { connect, SERVER_URL, signUpOnPhone } from '@/__tests__/helpers/account';
 import { answerDialogs, fill, openApp, pass, tap } from '@/__tests__/helpers/app';
 import { disk } from '@/__tests__/helpers/fake-sqlite';
 import { PASSWORD, testServer } from '@/__tests__/helpers/server';
 import { sessionAt } from '@/__tests__/helpers/sessions';
+import { navigationRef } from '@/lib/navigation/navigation-ref';
 import { saveSession } from '@/lib/sessions/session-writes';
 
 const server = testServer();
@@ -53,6 +54,11 @@ test('a wrong password is named, and the recovery code sets a new one', async ()
   await fill('auth-recoveryCode', recoveryCode);
   await enter('recover', 'owner', 'a new password');
   expect(screen.getByTestId('recovery-code')).not.toHaveTextContent(recoveryCode);
+
+  act(() => navigationRef.goBack());
+  await pass();
+  await tap('recovery-continue');
+  expect(screen.getByTestId('streak-count')).toBeVisible();
 });
 
 test('after a 401, unsent work waits for its owner and is uploaded once', async () => {

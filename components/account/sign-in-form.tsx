@@ -29,15 +29,15 @@ export function SignInForm({ onSignedIn, onSkip, children }: SignInFormProps): R
   const field = (
     name: keyof SignInFields,
     label: string,
-    props: Partial<TextFieldProps> = {},
+    { hint, ...props }: Partial<TextFieldProps> & { hint?: string } = {},
   ): ReactElement => (
-    <Section title={label} error={errors[name]?.message}>
+    <Section title={label} error={errors[name]?.message} hint={hint}>
       <Controller
         control={form.control}
         name={name}
-        render={({ field: { value, onChange }, fieldState: { invalid } }) => (
+        render={({ field: { value, onChange, ref }, fieldState: { invalid } }) => (
           <TextField
-            {...{ label, value, invalid, ...props }}
+            {...{ label, value, ref, invalid, ...props }}
             onChangeText={onChange}
             autoCapitalize="none"
             autoCorrect={false}
@@ -95,6 +95,7 @@ export function SignInForm({ onSignedIn, onSkip, children }: SignInFormProps): R
       {isRecovering && field('recoveryCode', t('account.recoveryCode'))}
       {field('password', t(isRecovering ? 'account.newPassword' : 'account.password'), {
         secureTextEntry: true,
+        hint: isRecovering ? undefined : t('account.required.message'),
       })}
       {(showsServer || errors.server) && field('server', t('account.server'), { inputMode: 'url' })}
       <Row wrap style={styles.links}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { color, space } from '@/constants/theme';
@@ -13,9 +13,11 @@ type Props = {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; testID?: string };
+  /** Stands below the message. */
+  children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, message, action }: Props): ReactElement {
+export function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
   return (
     <View style={styles.body}>
       <IconBadge icon={icon} size={64} />
@@ -25,6 +27,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
       <Text variant="note" color={color.textSoft} centered>
         {message}
       </Text>
+      {children}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

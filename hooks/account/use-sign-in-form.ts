@@ -45,6 +45,8 @@ export function useSignInForm(onSignedIn: (recoveryCode?: string) => Promise<voi
       const { data, error } = WAYS[way].schema.safeParse(fields);
       const serverUrl = parseServerAddress(server);
       error?.issues.forEach(showIssue);
+      // On a small phone the fields can be out of sight when the button is pressed.
+      if (error) form.setFocus(error.issues[0]?.path[0] as keyof SignInFields);
       if (!serverUrl) form.setError('server', { message: t('account.errors.server') });
       if (!data || !serverUrl) return;
       try {
