@@ -20,7 +20,7 @@ test('the free tier has totals and badges, and the rest is locked', async () => 
     expect(screen.getByTestId(`total-${name}`)).toHaveTextContent(String(value));
   }
   expect(screen.getByTestId('badge-count')).toHaveTextContent('3 of 47');
-  expect(screen.getByLabelText('Cold minutes, 11: earned')).toBeVisible();
+  expect(screen.getByLabelText('Cold minutes, 11: earned on 5 Jan 2027')).toBeVisible();
   expect(screen.getByLabelText('Sessions, 5: not earned yet')).toBeVisible();
   expect(screen.getAllByTestId(/^locked-(records|patterns|trends)$/)).toHaveLength(3);
   expect(screen.queryByTestId('record-coldestWater')).toBeNull();
@@ -43,9 +43,14 @@ test('trends average over a longer period as the range grows', async () => {
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
   }
   await pass();
-  expect(screen.getByTestId('trend-waterTemp')).toHaveTextContent(/From 0.4\s°C to 4.0\s°C/);
+  expect(screen.getByTestId('trend-waterTemp')).toHaveTextContent(
+    /Averages from 0.4\s°C to 4.0\s°C/,
+  );
   await tap('range-all');
-  expect(screen.getByTestId('trend-waterTemp')).toHaveTextContent(/From 2.2\s°C to 8.0\s°C/);
+  expect(screen.getByTestId('trend-waterTemp')).toHaveTextContent(
+    /Averages from 2.2\s°C to 8.0\s°C/,
+  );
+  expect(screen.getByTestId('trend-saunaTemp')).toHaveTextContent(/Average 85.0\s°C/);
 });
 
 test('with 4.0 and 0.4 °C logged, deleting the 0.4 makes the record 4.0 and shows no card', async () => {
@@ -70,7 +75,7 @@ test('the app colour is for subscribers, and outlasts a lapse', async () => {
   await setSubscribed(true);
   await tap('theme-rose');
   await tap('Stats');
-  const medal = () => screen.getByLabelText('Sessions, 1: earned');
+  const medal = () => screen.getByTestId('badge-sessions-1');
   expect(medal()).toHaveStyle({ backgroundColor: accents.rose.solid });
   await setSubscribed(false);
   expect(medal()).toHaveStyle({ backgroundColor: accents.blue.solid });

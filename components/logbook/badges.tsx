@@ -1,22 +1,18 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { color, kindTone, radius, space } from '@/constants/theme';
-import {
-  BADGE_GROUPS,
-  badgesFor,
-  type Achievements,
-  type Badge,
-  type BadgeGroup,
-} from '@/core/logbook/badges';
+import { BADGE_GROUPS, badgesFor, type Achievements, type BadgeGroup } from '@/core/logbook/badges';
 import { useAccent } from '@/hooks/use-accent';
 import { useFormat } from '@/hooks/use-format';
+import { useLiveRead } from '@/hooks/use-live-read';
+import { withEarnedDates, type DatedBadge } from '@/lib/logbook/badge-dates';
+import { useSettings } from '@/lib/settings/settings';
 
 type Props = { achievements: Achievements };
 
@@ -28,28 +24,46 @@ const LOOKS: Record<BadgeGroup, { icon: IconName; fill?: string }> = {
   days: { icon: 'calendar-check' },
 };
 
-export function Badges({ achievements }: Props): ReactElement {
+export function Badges({ achievements }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const accent = useAccent();
-  const badges = badgesFor(achievements);
+  const settings = useSettings();
+  const badges = useLiveRead(
+    useCallback(() => withEarnedDates(badgesFor(achievements), settings), [achievements, settings]),
+  );
+  if (!badges) return null;
 
-  const medal = ({ group, threshold, earned }: Badge): ReactElement => {
+  const medal = ({ group, threshold, earned, earnedOn }: DatedBadge): ReactElement => {
     const { icon, fill = accent.solid } = LOOKS[group];
     const ink = earned ? color.onSolid : color.textFaint;
-    const words = { group: t(`logbook.badges.groups.${group}`), threshold };
+    const words = {
+      group: t(`logbook.badges.groups.${group}`),
+      threshold: format.number(threshold),
+      date: earnedOn && format.date(earnedOn),
+    };
     return (
       <View
         key={threshold}
         accessible
         role="img"
         aria-label={t(`logbook.badges.${earned ? 'earned' : 'notEarned'}`, words)}
-        style={[styles.medal, earned ? { backgroundColor: fill } : styles.open]}
+        style={styles.badge}
       >
-        <Icon name={icon} color={ink} />
-        <Text variant="label" color={ink}>
-          {format.number(threshold)}
-        </Text>
+        <View
+          testID={`badge-${group}-${threshold}`}
+          style={[styles.medal, earned ? { backgroundColor: fill } : styles.open]}
+        >
+          <Icon name={icon} color={ink} />
+          <Text variant="label" color={ink}>
+            {words.threshold}
+          </Text>
+        </View>
+        {words.date ? (
+          <Text variant="caption" color={color.textSoft} centered>
+            {words.date}
+          </Text>
+        ) : null}
       </View>
     );
   };
@@ -67,7 +81,9 @@ export function Badges({ achievements }: Props): ReactElement {
       {BADGE_GROUPS.map((group) => (
         <Card key={group}>
           <Text variant="label">{t(`logbook.badges.groups.${group}`)}</Text>
-          <Row wrap>{badges.filter((badge) => badge.group === group).map(medal)}</Row>
+          <View style={styles.grid}>
+            {badges.filter((badge) => badge.group === group).map(medal)}
+          </View>
         </Card>
       ))}
     </Section>
@@ -75,6 +91,8 @@ export function Badges({ achievements }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.card },
+  badge: { width: '25%', alignItems: 'center', gap: space.xs, paddingHorizontal: 2 },
   medal: {
     minWidth: 60,
     minHeight: 60,

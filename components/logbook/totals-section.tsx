@@ -15,12 +15,15 @@ import type { Totals } from '@/lib/logbook/totals';
 
 type Props = { totals: Totals };
 
+/** Two fit side by side on the narrowest phone. */
+const STREAK_TILE_WIDTH = 130;
+
 export function TotalsSection({ totals: { achievements, streak } }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const tile = (name: string, label: string, value: number): ReactElement => (
-    <Card key={name} accessible style={styles.tile}>
+  const tile = (name: string, label: string, value: number, flexBasis?: number): ReactElement => (
+    <Card key={name} accessible style={[styles.tile, { flexBasis }]}>
       <Text variant="figure" testID={`total-${name}`}>
         {format.number(value)}
       </Text>
@@ -34,7 +37,7 @@ export function TotalsSection({ totals: { achievements, streak } }: Props): Reac
     <Section title={t('logbook.totals.title')}>
       <Row style={styles.tiles}>
         {(['current', 'best'] as const).map((name) =>
-          tile(name, t(`logbook.totals.${name}.${streak.unit}`), streak[name]),
+          tile(name, t(`logbook.totals.${name}.${streak.unit}`), streak[name], STREAK_TILE_WIDTH),
         )}
       </Row>
       <Row style={styles.tiles}>

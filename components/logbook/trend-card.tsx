@@ -26,7 +26,9 @@ export function TrendCard({ field, points }: Props): ReactElement {
     if (points.length === 0) return t('logbook.trends.none');
     const min = format.temperature(Math.min(...temperatures));
     const max = format.temperature(Math.max(...temperatures));
-    return min === max ? min : t('logbook.trends.span', { min, max });
+    return min === max
+      ? t('logbook.trends.average', { temperature: min })
+      : t('logbook.trends.span', { min, max });
   };
   return (
     <Card testID={`trend-${field}`}>
