@@ -38,14 +38,16 @@ export function targetText(terms: PlanTerms, level: number, targetSec: number): 
   return t('plans.timeInWater', { time, water: stepText(terms, level) });
 }
 
-/** As `0:30 to 2:15 · 3 days a week · 8 weeks`. */
+/** As `0:30 to 2:15 · 3 days a week · 8 weeks`. It wraps only between its parts. */
 export function termsText(terms: PlanTerms): string {
-  const [from, to] = [terms.startValue, lastStepValue(terms)].map((end) => valueText(terms, end));
+  const [from, to] = [valueText(terms, terms.startValue), valueText(terms, lastStepValue(terms))];
   return [
     from === to ? from : t('plans.span', { from, to }),
     t('plans.days', { count: terms.daysPerWeek }),
     t('plans.weeks', { count: terms.weeks }),
-  ].join(' · ');
+  ]
+    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .join('\u00a0· ');
 }
 
 /** As `stepText`, without the unit's letter, to fit under a bar. */
