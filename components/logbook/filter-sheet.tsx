@@ -2,17 +2,18 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { Section } from '@/components/ui/section';
-import { size, space } from '@/constants/theme';
+import { color, radius, size, space } from '@/constants/theme';
 import type { Bounds } from '@/core/numbers';
 import { ACTIVITIES } from '@/core/sessions/session';
 import type { HistoryFilter } from '@/lib/logbook/history-reads';
@@ -28,6 +29,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
+}
+
+// The library's own background and handle call themselves sliders, in English, and adjust nothing.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={styles.handle} />;
 }
 
 /** The modal covers the header and the tab bar, holds the focus, and answers the back button. */
@@ -70,6 +80,8 @@ export function FilterSheet({ filter, years, onChange, onClose }: Props): ReactE
           enablePanDownToClose
           topInset={insets.top}
           backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           onClose={onClose}
         >
           <BottomSheetScrollView
@@ -90,5 +102,14 @@ export function FilterSheet({ filter, years, onChange, onClose }: Props): ReactE
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  background: { borderRadius: radius.hero, backgroundColor: color.page, pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    margin: space.card,
+    borderRadius: radius.pill,
+    backgroundColor: color.fieldBorder,
+  },
   content: { gap: space.section, paddingHorizontal: space.gutter },
 });

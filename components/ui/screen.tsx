@@ -33,6 +33,8 @@ export function Screen({ children, footer, scroll = true }: Props): ReactElement
       >
         {scroll ? (
           <ScrollView
+            // A keyboard can then scroll a page that has no controls.
+            tabIndex={0}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"

@@ -64,5 +64,5 @@ export function TemperatureInput({ value, onChange, measures, ...field }: Props)
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.number, flex: 1, minWidth: 0, textAlign: 'center' },
+  input: { ...typography.number, flex: 1, textAlign: 'center' },
 });

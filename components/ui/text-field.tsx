@@ -38,6 +38,8 @@ export const fieldStyles = StyleSheet.create({
   field: {
     ...typography.body,
     minHeight: size.button,
+    // A browser would not let it shrink to share a row with a button.
+    minWidth: 0,
     paddingHorizontal: space.card,
     paddingVertical: space.gap,
     borderRadius: radius.button,
