@@ -10,7 +10,8 @@ import { shortStepText } from '@/lib/plans/plan-words';
 
 type Props = { plan: Plan; column: StepColumn; isNow: boolean };
 
-export const BAR_MIN_WIDTH = 40;
+/** Eight weeks and one repeat fit on an ordinary phone. */
+export const BAR_MIN_WIDTH = 36;
 const PLOT_HEIGHT = 112;
 const MARK_SIZE = 9;
 
@@ -61,9 +62,9 @@ export function StepBar({ plan, column, isNow }: Props): ReactElement {
         ))}
       </View>
       <Text
-        variant={isNow ? 'label' : 'caption'}
+        variant="caption"
         color={isNow ? tone.solid : color.textSoft}
-        style={styles.label}
+        style={[styles.label, isNow && styles.now]}
       >
         {shortStepText(plan, level)}
       </Text>
@@ -86,5 +87,6 @@ const styles = StyleSheet.create({
   },
   bar: { borderWidth: 1, borderRadius: space.xs },
   mark: { position: 'absolute', marginLeft: -MARK_SIZE / 2 },
-  label: { textAlign: 'center', lineHeight: 16 },
+  label: { textAlign: 'center' },
+  now: { fontWeight: '700' },
 });

@@ -33,6 +33,7 @@ export function StepChart({ progress }: Props): ReactElement {
       <ScrollView
         ref={scroller}
         horizontal
+        tabIndex={0}
         accessible
         role="img"
         aria-label={t('plans.chart.label', { steps })}

@@ -4,6 +4,7 @@ import type { Language } from '@/core/settings/settings';
 
 import { tour } from './tour';
 
+// TOUR_LANGUAGE=fi TOUR_SIZE=320x568 npx playwright test --config e2e/tour
 const language = (process.env.TOUR_LANGUAGE ?? 'en') as Language;
 const size = process.env.TOUR_SIZE ?? '390x844';
 const folder = `${process.env.TOUR_DIR ?? 'dist/tour'}/${language}-${size}`;

@@ -70,10 +70,14 @@ export const plansLeg: Leg = {
     await you.tap('earlier-plan');
     await you.read('plans.options.delete');
   },
-  async lapsed(you) {
+  async 'twelve-weeks'(you) {
     await you.back();
-    await you.tap('plan-preset-sauna', 'plan-start');
+    await you.tap('plan-preset-sauna', 'plan-customise');
+    await you.fill({ 'plan-field-weeks': '12' });
+    await you.tap('plan-start');
     await you.see('plan-target');
+  },
+  async lapsed(you) {
     await lockUntil(you.page, morning(12, 1));
     await you.read('plans.summary.lapsed');
   },
