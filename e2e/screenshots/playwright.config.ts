@@ -6,11 +6,15 @@ import browserTests from '../../playwright.config';
 
 const root = resolve(__dirname, '../..');
 
-/** Runs the `*.shots.ts` files beside whichever configuration exports it. */
+/** Builds the web app, and runs the `*.shots.ts` beside whichever configuration exports this. */
 export default defineConfig({
   ...browserTests,
   testDir: '.',
   testMatch: '*.shots.ts',
   outputDir: resolve(root, 'test-results'),
-  webServer: { ...browserTests.webServer, cwd: root } as typeof browserTests.webServer,
+  webServer: {
+    ...browserTests.webServer,
+    command: 'npm start',
+    cwd: root,
+  } as typeof browserTests.webServer,
 });
