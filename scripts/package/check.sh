@@ -21,7 +21,14 @@ until address=$(grep -so 'http://.*' log); do
 done
 call() { curl --fail --silent --show-error --globoff --compressed "$address$1" "${@:2}"; }
 
-call /api/auth/signup --data '{"handle":"packed","password":"cold water 4 degrees"}' >/dev/null
+account='{"handle":"packed","password":"cold water 4 degrees"}'
+token=$(call /api/auth/signup --data "$account" | node -p 'JSON.parse(fs.readFileSync(0)).token')
+as_user() { call "$1" --header "Authorization: Bearer $token" --data @- >/dev/null; }
+as_user /api/billing/purchase <<<'{"plan":"monthly"}'
+# A logo goes through sharp, which loads only now.
+logo=$(base64 <"$checkout/assets/images/icon.png" | tr -d '\n')
+as_user /api/groups <<<'{"id":"'$(node -p 'crypto.randomUUID()')'","name":"Packed","logo":"'$logo'"}'
+
 cd "$checkout/dist/web"
 call /plans | cmp - index.html
 # npm leaves some names out of a tarball, and the fonts are in a folder called node_modules.

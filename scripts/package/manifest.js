@@ -1,4 +1,4 @@
-// A server needs no React Native, but `expo prebuild` puts it back if `dependencies` lacks it.
+// A server needs no Expo or React Native, but `expo prebuild` insists on them in `dependencies`.
 // So the tarball gets a package.json of its own, which is in place only while npm packs.
 const { copyFileSync, existsSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 
