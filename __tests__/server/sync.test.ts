@@ -98,6 +98,17 @@ describe('sync', () => {
     expect((await sync(owner)).records).toMatchObject([{ data: theirs }]);
   });
 
+  test('text that PostgreSQL cannot hold syncs as it was typed, and blocks nothing', async () => {
+    const user = await server.signUp();
+    const text = 'Nul \0, half \ud83e, \\u0000 and "å" 🥶';
+    const [lake, session] = [place(text, true), dip({ note: text })];
+    await sync(user, [{ ...change(lake), kind: 'place' }, change(session)]);
+    expect((await sync(user)).records).toMatchObject([{ data: lake }, { data: session }]);
+    expect(await server.sql('select name from places')).toEqual([
+      { name: 'Nul \ufffd, half \ufffd, \\u0000 and "å" 🥶' },
+    ]);
+  });
+
   test('concurrent syncs by one user are all pulled, once, in pages', async () => {
     const user = await server.signUp();
     const batches = Array.from({ length: 8 }, () =>
@@ -173,7 +184,14 @@ describe('places', () => {
 });
 
 test("no route answers without a token, or shows anything of one user's to another", async () => {
-  const open = ['/health', '/auth/signup', '/auth/signin', '/auth/recover', '/billing/plans'];
+  const open = [
+    '/health',
+    '/auth/signup',
+    '/auth/signin',
+    '/auth/recover',
+    '/billing/plans',
+    '/logos/:id',
+  ];
   const [owner, stranger] = [await server.signUp(), await server.signUp()];
   const home = place('Secret home', false);
   const session = dip({ note: 'Secret note', placeId: home.id, waterTemp: 400 });

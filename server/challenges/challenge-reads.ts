@@ -70,17 +70,24 @@ export async function readLeaderboard(db: Db, userId: string, id: string): Promi
       ),
     )
     .as('counted');
+  // A plain join would let PostgreSQL read every user to find a large challenge's members.
+  const member = db
+    .select(personColumns)
+    .from(users)
+    .where(eq(users.id, challengeMembers.userId))
+    .limit(1)
+    .as('member');
   const rows = await db
     .select({
-      person: personColumns,
+      person: { id: member.id, handle: member.handle, displayName: member.displayName },
       membership: challengeMembers.membership,
       total: counted.total,
     })
     .from(challengeMembers)
-    .innerJoin(users, eq(users.id, challengeMembers.userId))
+    .crossJoinLateral(member)
     .crossJoinLateral(counted)
-    .where(and(eq(challengeMembers.challengeId, id), not(blockedBetween(userId, users.id))))
-    .orderBy(users.handle);
+    .where(and(eq(challengeMembers.challengeId, id), not(blockedBetween(userId, member.id))))
+    .orderBy(member.handle);
 
   const joined = rows.filter(({ membership }) => membership === 'joined');
   return {

@@ -4,9 +4,9 @@ import { localDateOf } from '@/core/calendar';
 import { secondsIn } from '@/core/sessions/session';
 import type { SyncRecord } from '@/core/sync/record';
 import type { Db } from '@/server/db/database';
-import { excluded } from '@/server/db/excluded';
 import { places } from '@/server/db/schema/places';
 import { sessions } from '@/server/db/schema/sessions';
+import { upsertAll } from '@/server/db/upsert-all';
 
 /** The kinds that other routes query, and so have tables of their own beside the synced records. */
 const TABLES = [
@@ -54,10 +54,6 @@ export async function project(tx: Db, userId: string, records: SyncRecord[]): Pr
     const isOwn = eq(table.userId, userId);
     const gone = idsOf(deleted, kind);
     if (gone.length > 0) await tx.delete(table).where(and(isOwn, inArray(table.id, gone)));
-    if (rowsOf[kind].length === 0) continue;
-    await tx
-      .insert(table)
-      .values(rowsOf[kind])
-      .onConflictDoUpdate({ target: table.id, set: excluded(table), setWhere: isOwn });
+    await upsertAll(tx, table, rowsOf[kind], { target: table.id, setWhere: isOwn });
   }
 }

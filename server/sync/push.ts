@@ -6,8 +6,8 @@ import type { SyncRecord } from '@/core/sync/record';
 import { RECORD_KINDS } from '@/core/sync/stamp';
 import { sha256 } from '@/server/accounts/secrets';
 import type { Db } from '@/server/db/database';
-import { excluded } from '@/server/db/excluded';
 import { syncCommits, syncRecords } from '@/server/db/schema/sync';
+import { upsertAll } from '@/server/db/upsert-all';
 
 import { changeChecker, type Envelope } from './changes';
 import { othersIds, project } from './projections';
@@ -27,20 +27,11 @@ async function readRelated(tx: Db, userId: string, changes: Change[]): Promise<R
       .select()
       .from(syncRecords)
       .where(and(eq(syncRecords.userId, userId), ...conditions));
+  const ids = changes.map((change) => change.id);
+  const watchKeys = changes.flatMap((change) => externalKeyOf(change) ?? []);
   return [
-    ...(await read(
-      inArray(kind, RECORD_KINDS),
-      inArray(
-        id,
-        changes.map((change) => change.id),
-      ),
-    )),
-    ...(await read(
-      inArray(
-        externalKey,
-        changes.flatMap((change) => externalKeyOf(change) ?? []),
-      ),
-    )),
+    ...(await read(inArray(kind, RECORD_KINDS), inArray(id, ids))),
+    ...(watchKeys.length > 0 ? await read(inArray(externalKey, watchKeys)) : []),
   ];
 }
 
@@ -52,13 +43,9 @@ async function store(tx: Db, userId: string, rows: Omit<RecordRow, 'seq'>[]): Pr
     .where(eq(syncCommits.userId, userId));
   const lastSeq = last?.seq ?? 0;
   const numbered = rows.map((row, index) => ({ ...row, seq: lastSeq + index + 1 }));
-  await tx
-    .insert(syncRecords)
-    .values(numbered)
-    .onConflictDoUpdate({
-      target: [syncRecords.userId, syncRecords.kind, syncRecords.id],
-      set: excluded(syncRecords),
-    });
+  await upsertAll(tx, syncRecords, numbered, {
+    target: [syncRecords.userId, syncRecords.kind, syncRecords.id],
+  });
   await tx.insert(syncCommits).values({ userId, lastSeq: lastSeq + rows.length });
   await project(tx, userId, numbered.map(recordOf));
 }

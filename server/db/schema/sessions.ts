@@ -29,8 +29,16 @@ export const sessions = pgTable(
     heatSec: integer('heat_sec').notNull(),
   },
   (table) => [
-    index('sessions_by_start').on(table.userId, table.startedAt, table.id),
-    index('sessions_by_day').on(table.userId, table.localDate),
+    // The last columns let the feed and a leaderboard skip rows that lie all over the table.
+    index('sessions_by_start').on(table.userId, table.startedAt, table.id, table.visibility),
+    index('sessions_by_day').on(
+      table.userId,
+      table.localDate,
+      table.visibility,
+      table.source,
+      table.coldSec,
+      table.heatSec,
+    ),
     index('sessions_by_place').on(table.placeId, table.startedAt),
   ],
 );
