@@ -34,20 +34,27 @@ async function emptyCluster() {
   return new Blob([readFileSync(file)]);
 }
 
-async function newDatabase() {
+async function runOn(connectionString: string, statements: string) {
+  const pool = new pg.Pool({ connectionString });
+  await pool.query(statements).finally(() => pool.end());
+}
+
+/** Loads the dump, if there is one, and then migrates. */
+async function newDatabase(dump = '') {
   if (!postgresUrl) {
-    return migratedPglite(await PGlite.create({ loadDataDir: await emptyCluster() }), migrations);
+    const client = await PGlite.create({ loadDataDir: await emptyCluster() });
+    await client.exec(dump);
+    return migratedPglite(client, migrations);
   }
   const url = new URL(postgresUrl);
   url.pathname = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Pool({ connectionString: postgresUrl });
-  await admin.query(`create database ${url.pathname.slice(1)}`);
-  await admin.end();
+  await runOn(postgresUrl, `create database ${url.pathname.slice(1)}`);
+  await runOn(url.href, dump);
   return openPostgres(url.href, migrations);
 }
 
 async function start() {
-  const database = await newDatabase();
+  let database = await newDatabase();
   let app = await createApp(database, readConfig(settings));
   const configure = async (changes = {}) => {
     app = await createApp(database, readConfig({ ...settings, ...changes }));
@@ -64,6 +71,11 @@ async function start() {
     async reset() {
       const tables = await sql("select tablename from pg_tables where schemaname = 'public'");
       await sql(`truncate ${tables.map(({ tablename }) => `"${tablename}"`).join(', ')}`);
+      await configure();
+    },
+    async restore(dump) {
+      await database.close();
+      database = await newDatabase(dump);
       await configure();
     },
     async request(path, init, now) {

@@ -111,5 +111,7 @@ export function testServer(settings: Record<string, string> = {}) {
     configure: (changes: Record<string, string>) => thread.ask('configure', changes),
     /** Replaces the database with an empty one that has a new identity. */
     reset: () => thread.ask('reset'),
+    /** Replaces the database with a SQL dump, and migrates it. */
+    restore: (dump: string) => thread.ask('restore', dump),
   };
 }
