@@ -86,7 +86,7 @@ export const typography = {
   strong: face(15, 22, '600'),
   body: face(15, 22, '400'),
   number: { ...face(15, 22, '600'), ...tabular },
-  chip: { ...face(14, 20, '600'), ...tabular },
+  chip: face(14, 20, '600'),
   label: face(13, 18, '700'),
   note: face(13, 18, '400'),
   caption: face(12, 16, '400'),

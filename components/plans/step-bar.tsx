@@ -10,8 +10,8 @@ import { shortStepText } from '@/lib/plans/plan-words';
 
 type Props = { plan: Plan; column: StepColumn; isNow: boolean };
 
-/** Eight weeks and one repeat fit on an ordinary phone. */
-export const BAR_MIN_WIDTH = 36;
+/** Eight cold weeks and one repeat fit on an ordinary phone. A sauna's times have a digit more. */
+export const BAR_MIN_WIDTHS = { cold: 36, heat: 42 };
 const PLOT_HEIGHT = 112;
 const MARK_SIZE = 9;
 
@@ -44,7 +44,7 @@ export function StepBar({ plan, column, isNow }: Props): ReactElement {
   const tone = kindTone[planPhase(plan)];
   const { state, height, marks, level } = column;
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { minWidth: BAR_MIN_WIDTHS[planPhase(plan)] }]}>
       <View style={styles.plot}>
         <View style={[styles.bar, barLook(state, tone), { height: height * PLOT_HEIGHT }]} />
         {marks.map((mark, index) => (
@@ -78,7 +78,7 @@ export function StepBar({ plan, column, isNow }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexBasis: 0, minWidth: BAR_MIN_WIDTH },
+  column: { flexGrow: 1, flexBasis: 0 },
   plot: {
     height: PLOT_HEIGHT + MARK_SIZE,
     justifyContent: 'flex-end',

@@ -10,7 +10,7 @@ import type { Progress } from '@/core/plans/progress';
 import { stepColumns } from '@/core/plans/step-columns';
 import { stepText } from '@/lib/plans/plan-words';
 
-import { BAR_MIN_WIDTH, StepBar, barLook, markLook } from './step-bar';
+import { BAR_MIN_WIDTHS, StepBar, barLook, markLook } from './step-bar';
 
 type Props = { progress: Progress };
 
@@ -40,7 +40,7 @@ export function StepChart({ progress }: Props): ReactElement {
         contentContainerStyle={styles.columns}
         onContentSizeChange={() =>
           scroller.current?.scrollTo({
-            x: Math.max(0, pastWeeks.length - WEEKS_OF_CONTEXT) * BAR_MIN_WIDTH,
+            x: Math.max(0, pastWeeks.length - WEEKS_OF_CONTEXT) * BAR_MIN_WIDTHS[planPhase(plan)],
             animated: false,
           })
         }
