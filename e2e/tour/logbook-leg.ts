@@ -5,6 +5,8 @@ import { logSession, shown, swipe } from '../helpers/app';
 
 import type { Leg } from './tourist';
 
+const PLACE = 'Sørenga sjøbad';
+
 // This leg talks to the server, so it keeps the real date.
 const daysAgo = (days: number, time: string) =>
   `${format(subDays(new Date(), days), 'yyyy-MM-dd')}T${time}`;
@@ -44,7 +46,7 @@ export const logbookLeg: Leg = {
   },
   async 'place-form'(you) {
     await you.tap('place-add');
-    await you.fill({ 'place-name': 'Sørenga sjøbad', 'place-lat': '59.9010, 10.7510' });
+    await you.fill({ 'place-name': PLACE, 'place-lat': '59.9010, 10.7510' });
   },
   async places(you) {
     await you.tap('place-save');
@@ -52,7 +54,12 @@ export const logbookLeg: Leg = {
     await you.tap('log-session', 'field-place');
     await you.see('place-row');
   },
+  async 'edit-place'(you) {
+    await you.pressIcon('places.picker.edit', { name: PLACE });
+    await you.see('place-delete');
+  },
   async 'share-card'(you) {
+    await you.back();
     await you.tap('place-row');
     await you.fill({ 'field-duration': '1:45', 'field-water': '3.6' });
     await you.save();
@@ -73,10 +80,14 @@ export const logbookLeg: Leg = {
     await you.tap('session-row');
     await you.see('session-delete');
   },
-  async 'stats-free'(you) {
+  async 'friends-signed-out'(you) {
     await you.back();
+    await you.tap('tab-FriendsTab');
+    await you.read('account.required.title');
+  },
+  async 'stats-free'(you) {
     await you.tap('tab-StatsTab');
-    await you.see('locked-records');
+    await you.see('badge-count');
   },
   async 'paywall-signed-out'(you) {
     await you.tap('locked-records');
@@ -113,7 +124,7 @@ export const logbookLeg: Leg = {
   },
   async account(you) {
     await you.tap('open-account');
-    await you.see('delete-account');
+    await you.see('sync-status');
   },
   async stats(you) {
     await you.back();

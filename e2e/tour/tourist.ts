@@ -30,6 +30,8 @@ export async function touristOn(page: Page, language: Language) {
     read: (key: ParseKeys, values = {}) => expect(words(key, values)).toBeVisible(),
     gone: (id: string) => expect(shown(page, id)).toHaveCount(0),
     press: (key: ParseKeys, values = {}) => words(key, values).click(),
+    pressIcon: (key: ParseKeys, values = {}) =>
+      page.getByLabel(t(key, values), { exact: true }).filter({ visible: true }).click(),
     back: () => page.getByLabel(/back$/i).filter({ visible: true }).first().click(),
 
     async tap(...ids: string[]) {
