@@ -19,7 +19,7 @@ if (LINK_DOMAIN && !/^[a-z\d-]+(\.[a-z\d-]+)+$/.test(LINK_DOMAIN)) {
 }
 
 /** The pages that open in the app. The server's association file lists the same ones for iOS. */
-const LINKED_PATHS = ['/challenges/', '/friends'];
+const LINKED_PATHS = ['/challenges/', '/events/', '/friends', '/groups/'];
 
 const BLUE = '#2563EB';
 const WHITE = '#FFFFFF';
@@ -154,6 +154,10 @@ const config: ExpoConfig = {
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: english.photos, cameraPermission: false, microphonePermission: false },
     ],
     // Its backup rules would leave the log out of Android's backup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

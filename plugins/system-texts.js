@@ -13,6 +13,7 @@ function nativeStrings(texts) {
   return {
     ios: {
       NSLocationWhenInUseUsageDescription: texts.location,
+      NSPhotoLibraryUsageDescription: texts.photos,
       NSHealthUpdateUsageDescription: texts.healthWrite,
       NSHealthShareUsageDescription: texts.healthRead,
       // SwiftUI looks a text up by its English wording.

@@ -4,7 +4,8 @@ const { AndroidConfig, withInfoPlist } = require('expo/config-plugins');
 const UNUSED_ANDROID_PERMISSIONS = [
   // The template. A debug build gets the overlay permission back from its own manifest.
   'android.permission.SYSTEM_ALERT_WINDOW',
-  // The template and expo-file-system. The app keeps its files in its own folder.
+  // The template, expo-file-system and expo-image-picker. The app keeps its files in its own
+  // folder, and the system's photo picker needs no permission.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // expo-network, for the phone's IP address. The app asks only whether it is online.

@@ -12,7 +12,7 @@ const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const CUE_FILES = fs.readdirSync(path.join(ROOT, 'assets/sounds')).filter((n) => /^cue_/.test(n));
 
 describe('iOS', () => {
-  test('asks for Health and location in use, and for nothing else', () => {
+  test('asks for Health, location in use and photos, and for nothing else', () => {
     expect(
       Object.keys(info())
         .filter((key) => key.includes('UsageDescription'))
@@ -23,6 +23,7 @@ describe('iOS', () => {
       // The development client's; a build phase strips it from a release.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
     expect(project.text('ios/Rime.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',

@@ -27,7 +27,11 @@ test('Android claims the shared pages of the link domain, verified', async () =>
   const [{ data }] = filters.filter(({ $ }) => $?.['android:autoVerify'] === 'true');
   expect(
     data.map(({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`),
-  ).toEqual(['https://rime.example.com/challenges/', 'https://rime.example.com/friends']);
+  ).toEqual(
+    ['challenges/', 'events/', 'friends', 'groups/'].map(
+      (path) => `https://rime.example.com/${path}`,
+    ),
+  );
 });
 
 test('Android gets the maps key', async () => {
@@ -63,7 +67,7 @@ test('the Android widget has a default name, and is woken every half hour', asyn
 
 test.each(LANGUAGES)('the system texts are there in %s', (language) => {
   const { system } = require(`@/locales/${language}/device.json`);
-  for (const key of ['location', 'healthWrite', 'healthRead']) {
+  for (const key of ['location', 'photos', 'healthWrite', 'healthRead']) {
     expect(iosStrings(language, 'InfoPlist')).toContain(system[key]);
   }
   expect(iosStrings(language, 'Localizable')).toContain(

@@ -16,6 +16,7 @@ import { refusalMessage } from '@/lib/api/api-errors';
 const BENEFITS = [
   ['stats', 'chart-line'],
   ['friends', 'account-multiple-outline'],
+  ['events', 'calendar-outline'],
   ['watch', 'watch'],
   ['csv', 'file-delimited-outline'],
   ['theme', 'palette-outline'],

@@ -1,5 +1,7 @@
 import { accountScreens } from '@/app/account/account-screens';
+import { eventFormScreens, eventScreens } from '@/app/events/event-screens';
 import { friendFormScreens, friendsTabScreens } from '@/app/friends/friend-screens';
+import { groupFormScreens, groupScreens } from '@/app/groups/group-screens';
 import { historyScreens, shareScreens, statsTabScreens } from '@/app/logbook/logbook-screens';
 import { placeScreens } from '@/app/places/place-screens';
 import { planFormScreens, plansTabScreens } from '@/app/plans/plan-screens';
@@ -32,7 +34,7 @@ export const TABS: Record<keyof TabRoutes, Tab> = {
   FriendsTab: {
     title: 'common.tabs.friends',
     icon: 'account-multiple-outline',
-    screens: friendsTabScreens,
+    screens: { ...friendsTabScreens, ...groupScreens, ...eventScreens },
   },
 };
 
@@ -59,4 +61,6 @@ export const ROOT_SCREENS: ScreenTable<Omit<RootRoutes, 'Tabs'>> = {
   ...shareScreens,
   ...placeScreens,
   ...friendFormScreens,
+  ...groupFormScreens,
+  ...eventFormScreens,
 };

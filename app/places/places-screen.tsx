@@ -7,6 +7,7 @@ import { NearbyWater } from '@/components/places/nearby-water';
 import { PlaceMap } from '@/components/places/place-map';
 import { SavedPlaceAction } from '@/components/places/saved-place-action';
 import { SafetyReminder } from '@/components/safety/safety-reminder';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -17,11 +18,13 @@ import { usePickPlace } from '@/hooks/places/use-pick-place';
 import { usePlaceSearch } from '@/hooks/places/use-place-search';
 import { usePosition } from '@/hooks/places/use-position';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { usePlaceRequest } from '@/lib/places/place-request';
 
 export function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const pickPlace = usePickPlace();
+  const publicOnly = usePlaceRequest(({ request }) => request?.publicOnly);
   const phone = usePosition();
   const { position } = phone;
   const [text, setText] = useState('');
@@ -29,7 +32,9 @@ export function PlacesScreen(): ReactElement {
   const { saved, found, status, now } = usePlaceSearch(query, position);
   if (!saved) return <Screen />;
 
-  const own = saved.filter((place) => matchesSearch(place, query));
+  const own = saved.filter(
+    (place) => matchesSearch(place, query) && (place.isPublic || !publicOnly),
+  );
   const all = [...own, ...found];
   const pick = (place: BathingPlace): Promise<void> => pickPlace(place, !found.includes(place));
   const noneFound = found.length === 0 ? t('places.picker.noneFound') : undefined;
@@ -57,6 +62,7 @@ export function PlacesScreen(): ReactElement {
         autoCorrect={false}
         testID="place-search"
       />
+      {publicOnly && <Banner tone="info" message={t('places.picker.publicOnly')} />}
       {all.length > 0 && (
         <PlaceMap places={all} centre={(!query && position) || all[0]} onPressPlace={pick} />
       )}
@@ -71,7 +77,7 @@ export function PlacesScreen(): ReactElement {
             <SavedPlaceAction place={place} />
           </ListedPlace>
         ))}
-        {!query && own.length === 0 && (
+        {!query && saved.length === 0 && (
           <EmptyState
             icon="map-marker-outline"
             title={t('places.picker.emptyTitle')}

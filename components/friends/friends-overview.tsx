@@ -15,6 +15,13 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { ContactList } from './contact-list';
 import { Feed } from './feed';
 
+const SHORTCUTS = [
+  ['FriendList', 'friends.list.title', 'account-multiple-outline', 'open-friend-list'],
+  ['Snowflakes', 'friends.snowflakes.title', 'snowflake', 'open-snowflakes'],
+  ['Groups', 'groups.title', 'account-group-outline', 'open-groups'],
+  ['Events', 'events.title', 'calendar-outline', 'open-events'],
+] as const;
+
 export function FriendsOverview(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -34,22 +41,17 @@ export function FriendsOverview(): ReactElement {
   return (
     <>
       <Row wrap>
-        <Button
-          variant="secondary"
-          icon="account-multiple-outline"
-          label={t('friends.list.title')}
-          onPress={() => navigation.navigate('FriendList')}
-          testID="open-friend-list"
-          style={styles.shortcut}
-        />
-        <Button
-          variant="secondary"
-          icon="snowflake"
-          label={t('friends.snowflakes.title')}
-          onPress={() => navigation.navigate('Snowflakes')}
-          testID="open-snowflakes"
-          style={styles.shortcut}
-        />
+        {SHORTCUTS.map(([screen, title, icon, testID]) => (
+          <Button
+            key={screen}
+            variant="secondary"
+            icon={icon}
+            label={t(title)}
+            onPress={() => navigation.navigate(screen)}
+            testID={testID}
+            style={styles.shortcut}
+          />
+        ))}
       </Row>
       <ContactList title={t('friends.list.requests')} read={requests} />
       <Section title={t('friends.feed.latest')} trailing={feed.hasMore && seeAll('Feed')}>
@@ -62,4 +64,4 @@ export function FriendsOverview(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { flexGrow: 1 } });
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1, minWidth: '48%' } });

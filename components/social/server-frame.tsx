@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { color, space } from '@/constants/theme';
 import type { ServerRead } from '@/hooks/social/use-server-read';
+
+import { ShowMore } from './show-more';
 
 type Props<Value> = {
   read: ServerRead<Value>;
@@ -15,31 +16,14 @@ type Props<Value> = {
   empty?: ReactNode;
   /** Leaves the offline label to another frame of the same screen, if this one has data to show. */
   quiet?: boolean;
-  /** Puts "Show more" first, for a list that grows upwards. */
-  moreAbove?: boolean;
 };
 
 /** What a server read has to show: loading, the offline label, a refusal, its value, "Show more". */
-export function ServerFrame<Value>({
-  read,
-  children,
-  empty,
-  quiet,
-  moreAbove,
-}: Props<Value>): ReactElement {
+export function ServerFrame<Value>({ read, children, empty, quiet }: Props<Value>): ReactElement {
   const { t } = useTranslation();
-  const { value, offline, refusal, refresh, showMore, loadingMore } = read;
+  const { value, offline, refusal, refresh } = read;
   const loaded = value !== undefined;
   const retry = { label: t('common.tryAgain'), onPress: refresh };
-  const more = showMore && (
-    <Button
-      variant="quiet"
-      label={t('friends.showMore')}
-      onPress={showMore}
-      disabled={loadingMore}
-      testID="show-more"
-    />
-  );
 
   return (
     <>
@@ -59,9 +43,8 @@ export function ServerFrame<Value>({
           style={styles.loading}
         />
       )}
-      {moreAbove && more}
       {loaded && (empty && Array.isArray(value) && value.length === 0 ? empty : children(value))}
-      {!moreAbove && more}
+      <ShowMore read={read} />
     </>
   );
 }

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
 import { attemptOnline } from '@/lib/api/show-api-failure';
+import { confirm } from '@/lib/dialogs/confirm';
+import type { Question } from '@/lib/dialogs/question';
 import { refreshOpenReads } from '@/lib/social/open-reads';
 
 export type ServerWrite = {
-  /** Shows any failure, repeats the reads in view, and tells whether the work succeeded. */
-  write: (work: () => Promise<unknown>) => Promise<boolean>;
+  /** Asks any question first, shows any failure, repeats the reads in view, and tells if it worked. */
+  write: (work: () => Promise<unknown>, question?: Question) => Promise<boolean>;
   busy: boolean;
 };
 
@@ -14,7 +16,8 @@ export function useServerWrite(): ServerWrite {
   const [busy, setBusy] = useState(false);
   return {
     busy,
-    async write(work) {
+    async write(work, question) {
+      if (question && !(await confirm(question))) return false;
       setBusy(true);
       const done = await attemptOnline(work);
       // A refusal often means that the screen is out of date.

@@ -3,25 +3,31 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Activity } from '@/core/sessions/session';
 import type { CentiCelsius } from '@/core/temperature';
 import type { AccountRoutes } from '@/lib/account/account-routes';
+import type { EventFormRoutes, EventRoutes } from '@/lib/events/event-routes';
 import type { FriendFormRoutes, FriendsTabRoutes } from '@/lib/friends/friend-routes';
+import type { GroupFormRoutes, GroupRoutes } from '@/lib/groups/group-routes';
 import type { HistoryRoutes, ShareRoutes, StatsTabRoutes } from '@/lib/logbook/logbook-routes';
 import type { PlaceRoutes } from '@/lib/places/place-routes';
 import type { PlanFormRoutes, PlansTabRoutes } from '@/lib/plans/plan-routes';
 
 export type TodayTabRoutes = HistoryRoutes & { Today: undefined; Settings: undefined };
 
+export type SocialRoutes = FriendsTabRoutes & GroupRoutes & EventRoutes;
+
 export type TabRoutes = {
   TodayTab: NavigatorScreenParams<TodayTabRoutes> | undefined;
   PlansTab: NavigatorScreenParams<PlansTabRoutes> | undefined;
   StatsTab: NavigatorScreenParams<StatsTabRoutes> | undefined;
-  FriendsTab: NavigatorScreenParams<FriendsTabRoutes> | undefined;
+  FriendsTab: NavigatorScreenParams<SocialRoutes> | undefined;
 };
 
 type FeatureFormRoutes = PlanFormRoutes &
   AccountRoutes &
   ShareRoutes &
   PlaceRoutes &
-  FriendFormRoutes;
+  FriendFormRoutes &
+  GroupFormRoutes &
+  EventFormRoutes;
 
 /** Forms, pickers and the running timer. They cover the tab bar. */
 export type RootRoutes = FeatureFormRoutes & {
@@ -47,7 +53,7 @@ export type Routes = RootRoutes &
   TodayTabRoutes &
   PlansTabRoutes &
   StatsTabRoutes &
-  FriendsTabRoutes;
+  SocialRoutes;
 
 declare global {
   namespace ReactNavigation {

@@ -9,7 +9,10 @@ import { registerRead } from './open-reads';
 import { onReconnect, RETRY_MS } from './reconnect';
 
 export type ReadOptions = {
-  /** Reads again this long after each reply, while the app is in front. */
+  /**
+   * Reads again this long after each reply, while the app is in front. A poll that finds the first
+   * page unchanged leaves the later ones as they are.
+   */
   pollMs?: number;
   /** `false` keeps no copy on the phone, which suits a search. */
   cached?: boolean;
@@ -34,6 +37,9 @@ export type Follower<Reply> = {
 const SLOW_MS = 3_000;
 
 const cursorAfter = (page: unknown): string | null => (page as Page<unknown>).next ?? null;
+
+const isSame = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
 
 function withCursor(path: string, cursor: string | null): string {
   if (cursor === null) return path;
@@ -76,30 +82,33 @@ export function followRead<Reply>(
   };
 
   /** Adds pages to `kept` until there are `count`, or no more. */
-  const readPages = async (kept: Reply[], count: number): Promise<void> => {
+  const readPages = async (kept: Reply[], count: number, isPoll: boolean): Promise<void> => {
     const pages = [...kept];
     do {
       const cursor = pages.length > 0 ? cursorAfter(pages.at(-1)) : null;
       if (pages.length > 0 && cursor === null) break;
       const answer = await askServer<Reply>('GET', withCursor(path, cursor));
       if (answer.status !== 'ok') return fail(answer);
-      pages.push(answer.reply);
+      const isUnchanged = isPoll && cursor === null && isSame(answer.reply, state.pages[0]);
+      pages.push(...(isUnchanged ? state.pages : [answer.reply]));
     } while (pages.length < count && isCurrent());
-    const changed = JSON.stringify(pages) !== JSON.stringify(state.pages);
+    const changed = !isSame(pages, state.pages);
     if (changed) remember(pages[0] ?? null);
     if (changed || state.offline || state.refusal) update({ pages, offline: false, refusal: null });
   };
 
-  const load = async (kept: Reply[], count: number): Promise<void> => {
+  const load = async (kept: Reply[], count: number, isPoll = false): Promise<void> => {
     if (!isCurrent()) return;
     clearTimeout(timer);
     timer = setTimeout(() => update({ offline: true }), SLOW_MS);
-    await readPages(kept, count);
+    await readPages(kept, count, isPoll);
     clearTimeout(timer);
     const delay = pollMs ?? (state.offline ? RETRY_MS : undefined);
     if (delay === undefined || stopped) return;
-    timer = setTimeout(() => AppState.currentState !== 'background' && refresh(), delay);
+    timer = setTimeout(() => AppState.currentState !== 'background' && poll(), delay);
   };
+
+  const poll = (): Promise<void> => inTurn(() => load([], state.pages.length, !state.offline));
 
   /** Calls made while a read is under way share the one that follows it. */
   const refresh = (): Promise<void> =>

@@ -14,7 +14,6 @@ export type QueuedWrite<Body = unknown> = {
   path: string;
   /** Posted with `id` added, by which the server knows a write that it has already taken. */
   body: Body;
-  queuedAt: number;
   /** Why the server said no. The write then waits to be retried or discarded. */
   refusal: string | null;
 };
@@ -89,7 +88,7 @@ export async function queueWrite(
   body: object,
   { replace = false } = {},
 ): Promise<void> {
-  const write = { id: randomUUID(), path, body, queuedAt: Date.now(), refusal: null };
+  const write = { id: randomUUID(), path, body, refusal: null };
   await changeQueue(activeAccountKey(), (writes) => [
     ...writes.filter((earlier) => !replace || earlier.path !== path),
     write,
