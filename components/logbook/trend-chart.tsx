@@ -1,6 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryLine, VictoryScatter } from 'victory-native';
+// The package's index would bundle every kind of chart, and two copies of its core.
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 
 import { color, FONT_FAMILY, space, typography } from '@/constants/theme';
 import { addDays, daysBetween } from '@/core/calendar';

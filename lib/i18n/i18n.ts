@@ -26,8 +26,7 @@ void i18next.use(initReactI18next).init({
 export const t = i18next.t;
 
 export async function switchLanguage(language: Language): Promise<void> {
-  const load = CATALOGUES[language];
-  if (!load || i18next.language === language) return;
-  i18next.addResourceBundle(language, 'translation', (await load()).default);
+  if (i18next.language === language) return;
+  i18next.addResourceBundle(language, 'translation', (await CATALOGUES[language]()).default);
   await i18next.changeLanguage(language);
 }
