@@ -96,7 +96,7 @@ test('an event is planned for a group, edited and cancelled', async () => {
   expect(screen.queryByTestId('answer-going')).toBeNull();
   act(() => navigationRef.goBack());
   await pass();
-  expect(screen.getByTestId('event-row')).toHaveTextContent(/Fjord dippers · Cancelled/);
+  expect(screen.getByTestId('event-row')).toHaveTextContent(/Cancelled\sSørenga · Fjord dippers/);
 });
 
 test('a place added for an event is made public only on a yes, and is synced before the save', async () => {

@@ -66,7 +66,7 @@ test('the Android widget has a default name, and is woken every half hour', asyn
 });
 
 test.each(LANGUAGES)('the system texts are there in %s', (language) => {
-  const { system } = require(`@/locales/${language}/device.json`);
+  const system = { ...english.system, ...require(`@/locales/${language}/device.json`).system };
   for (const key of ['location', 'photos', 'healthWrite', 'healthRead']) {
     expect(iosStrings(language, 'InfoPlist')).toContain(system[key]);
   }

@@ -34,6 +34,8 @@ export const groupFormScreens: ScreenTable<GroupFormRoutes> = {
   GroupChat: {
     path: 'groups/:id/chat',
     title: 'groups.chat.title',
+    // The group's name takes the title's place, and a long one would cover the back button.
+    options: { headerTitleAlign: 'left' },
     component: onDemand(async () => (await import('./group-chat-screen')).GroupChatScreen),
   },
   NewDip: {

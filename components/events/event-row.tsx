@@ -7,17 +7,19 @@ import { ListRow } from '@/components/ui/list-row';
 import { deviceMoment } from '@/core/calendar';
 import type { EventSummary } from '@/core/events/event';
 import { useWhen } from '@/hooks/sessions/use-when';
-import { countsText } from '@/lib/events/event-words';
 
 type Props = { event: EventSummary; onPress: () => void };
 
 export function EventRow({ event, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
-  const { title, startsAt, place, host, cancelled, answer } = event;
+  const { title, startsAt, place, host, cancelled, going, answer } = event;
   const lines = [
-    [when(deviceMoment(startsAt)), place.name],
-    [host?.name, cancelled ? t('events.cancelled') : countsText(event)],
+    [
+      when(deviceMoment(startsAt)),
+      cancelled ? t('events.cancelled') : t('events.goingCount', { count: going }),
+    ],
+    [place.name, host?.name],
   ];
   const plainIcon = answer === 'going' ? 'calendar-check-outline' : 'calendar-outline';
   const icon = cancelled ? 'calendar-remove-outline' : plainIcon;
