@@ -12,21 +12,32 @@ export function inBatches<Item>(items: readonly Item[]): Item[][] {
   );
 }
 
-/** Inserts rows. Where `key` is taken, it overwrites the columns that the rows name. */
+/**
+ * Inserts rows. Where `key` is taken, it overwrites the columns that the rows name. A batch travels
+ * as one JSON value, since binding a parameter for each cell takes longer than storing it.
+ */
 export async function upsert<Table extends SQLiteTable>(
   tx: Transaction,
   table: Table,
   key: SQLiteColumn[],
   rows: readonly Table['$inferInsert'][],
 ): Promise<void> {
-  const set: Record<string, SQL> = {};
-  for (const [name, column] of Object.entries(getTableColumns(table))) {
-    if (rows[0] && name in rows[0]) set[name] = sql`excluded.${sql.identifier(column.name)}`;
-  }
+  const named = Object.entries(getTableColumns(table)).filter(
+    ([field]) => field in (rows[0] ?? {}),
+  );
+  const list = (parts: string[]): SQL => sql.raw(parts.join(', '));
+  const names = named.map(([, { name }]) => `"${name}"`);
+  const cellsOf = (row: Record<string, unknown>): unknown[] =>
+    named.map(([field, column]) =>
+      row[field] == null ? null : column.mapToDriverValue(row[field]),
+    );
+
   for (const batch of inBatches(rows)) {
-    await tx
-      .insert(table as SQLiteTable)
-      .values(batch)
-      .onConflictDoUpdate({ target: key, set });
+    // Without a `where`, SQLite reads `on conflict` as the start of a join's condition.
+    await tx.run(sql`insert into ${table} (${list(names)})
+      select ${list(names.map((_, index) => `value ->> ${index}`))}
+      from json_each(${JSON.stringify(batch.map(cellsOf))}) where true
+      on conflict (${list(key.map(({ name }) => `"${name}"`))})
+      do update set ${list(names.map((name) => `${name} = excluded.${name}`))}`);
   }
 }
