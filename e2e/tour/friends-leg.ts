@@ -1,20 +1,12 @@
 import { logSession } from '../helpers/app';
 
-import { touristOn, type Leg, type Tourist } from './tourist';
+import { joinWithFriend, type Leg, type Tourist } from './tourist';
 
 let friend: Tourist;
 
-async function join(newcomer: Tourist) {
-  await newcomer.arrive();
-  await newcomer.signUp();
-  await newcomer.tap('recovery-continue');
-}
-
 export const friendsLeg: Leg = {
   async 'no-friends'(you) {
-    const otherPhone = await you.page.context().browser()!.newContext();
-    friend = await touristOn(await otherPhone.newPage(), you.language);
-    await Promise.all([join(you), join(friend)]);
+    friend = await joinWithFriend(you);
     await you.tap('tab-FriendsTab');
     await you.read('friends.feed.emptyTitle');
   },

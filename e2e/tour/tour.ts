@@ -3,13 +3,20 @@ import { test, type Page } from '@playwright/test';
 import type { Language } from '@/core/settings/settings';
 
 import { friendsLeg } from './friends-leg';
+import { groupsLeg } from './groups-leg';
 import { logbookLeg } from './logbook-leg';
 import { plansLeg } from './plans-leg';
 import { timerLeg } from './timer-leg';
 import { touristOn } from './tourist';
 
 /** Every screen and main state of the app. Each leg begins on a new phone. */
-const LEGS = { logbook: logbookLeg, timer: timerLeg, plans: plansLeg, friends: friendsLeg };
+const LEGS = {
+  logbook: logbookLeg,
+  plans: plansLeg,
+  timer: timerLeg,
+  groups: groupsLeg,
+  friends: friendsLeg,
+};
 
 /** Declares one test for each leg, which calls `visit` at each stop, such as `timer-07-paused`. */
 export function tour(language: Language, visit: (page: Page, stop: string) => Promise<void>) {

@@ -8,7 +8,7 @@ import type { Language } from '@/core/settings/settings';
 
 import { lockUntil, shown } from '../helpers/app';
 
-export const PASSWORD = 'cold water 4 degrees';
+const PASSWORD = 'cold water 4 degrees';
 
 /** Uses the app in one language. Controls are found by test id or catalogue key, never by English. */
 export async function touristOn(page: Page, language: Language) {
@@ -66,6 +66,20 @@ export async function touristOn(page: Page, language: Language) {
 }
 
 export type Tourist = Awaited<ReturnType<typeof touristOn>>;
+
+/** Signs you up, and someone else on a second phone, who is returned. */
+export async function joinWithFriend(you: Tourist) {
+  const otherPhone = await you.page.context().browser()!.newContext();
+  const friend = await touristOn(await otherPhone.newPage(), you.language);
+  const join = async (newcomer: Tourist) => {
+    await newcomer.arrive();
+    await newcomer.signUp();
+    await newcomer.tap('recovery-continue');
+    await newcomer.see('streak-count');
+  };
+  await Promise.all([you, friend].map(join));
+  return friend;
+}
 
 /** Named stops, in order. Each goes on from the one before, and ends once its screen is drawn. */
 export type Leg = Record<string, (you: Tourist) => Promise<unknown>>;
