@@ -70,6 +70,7 @@ export type Tourist = Awaited<ReturnType<typeof touristOn>>;
 /** Signs you up, and someone else on a second phone, who is returned. */
 export async function joinWithFriend(you: Tourist) {
   const otherPhone = await you.page.context().browser()!.newContext();
+  you.page.once('close', () => void otherPhone.close());
   const friend = await touristOn(await otherPhone.newPage(), you.language);
   const join = async (newcomer: Tourist) => {
     await newcomer.arrive();
