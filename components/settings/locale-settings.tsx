@@ -7,7 +7,6 @@ import { LANGUAGES, type Language } from '@/core/settings/settings';
 import { UNITS } from '@/core/temperature';
 import { attempt } from '@/lib/notices/notices';
 import { updateSettings, useSettings } from '@/lib/settings/settings';
-import { CATALOGUES } from '@/locales/catalogues';
 
 /** Each in its own language, so that it can be found from any other. */
 const LANGUAGE_NAMES: Record<Language, string> = {
@@ -23,7 +22,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 export function LocaleSettings(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
-  const languages = LANGUAGES.filter((language) => language in CATALOGUES).map((value) => ({
+  const languages = LANGUAGES.map((value) => ({
     value,
     label: LANGUAGE_NAMES[value],
     testID: `language-${value}`,
