@@ -17,6 +17,8 @@ function trimManifest() {
   // The rest are moved and not dropped, so a checkout still works if packing is cut short.
   manifest.dependencies = those(true);
   manifest.devDependencies = { ...those(false), ...devDependencies };
+  // The tarball is built already, and npm warns of any script that an install might run.
+  delete manifest.scripts.prepare;
   copyFileSync(MANIFEST, ORIGINAL);
   writeFileSync(MANIFEST, `${JSON.stringify(manifest, null, 2)}\n`);
 }
