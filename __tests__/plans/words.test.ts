@@ -59,6 +59,11 @@ it('tells each past week in a sentence', () => {
   expect(sentences(on(steady, [thrice(30)], 2))).toEqual(['Done.']);
 });
 
+it('counts the one day of a plan that ended in the singular', () => {
+  const progress = { ...on({ ...shower, daysPerWeek: 1 }, [[30]], 1, 7), status: 'ended' };
+  expect(outcomeText(progress, progress.week)).toBe('The plan ended with 1 of 1 day counted.');
+});
+
 it('says why a session did or did not count', () => {
   const verdicts = (progress) =>
     progress.week.visits.map((visit) => plain(verdictText(progress, progress.week, visit)));

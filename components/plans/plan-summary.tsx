@@ -84,7 +84,7 @@ export function PlanSummary({ progress, status }: Props): ReactElement {
           label={t('plans.card.weeksDone')}
           testID="plan-weeks-done"
         />
-        <PlanFigure value={String(days)} label={t('plans.summary.daysCounted')} />
+        <PlanFigure value={String(days)} label={t('plans.summary.daysCounted', { count: days })} />
         {lastDone && (
           <PlanFigure value={stepText(plan, lastDone.level)} label={t('plans.summary.lastStep')} />
         )}

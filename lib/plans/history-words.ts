@@ -27,13 +27,15 @@ export function mondayText({ plan }: Progress, { monday }: PlanWeek): string {
 /** How a closed week went, or how the plan stopped in it. */
 export function outcomeText(progress: Progress, week: PlanWeek): string {
   const { plan, status } = progress;
-  const days = { done: week.countedDays.length, days: plan.daysPerWeek };
-  if (week === progress.week && status !== 'active') return t(`plans.outcome.${status}`, days);
+  const [done, days] = [week.countedDays.length, plan.daysPerWeek];
+  if (week === progress.week && status !== 'active') {
+    return t(`plans.outcome.${status}`, { done, count: days });
+  }
   if (week.done && plan.stepPerWeek === 0) return t('plans.outcome.steady');
   if (week.outcome === 'easier' && (week.level === 0 || plan.stepPerWeek === 0)) {
     return t('plans.outcome.rest');
   }
-  return t(`plans.outcome.${week.outcome}`, { ...days, next: stepText(plan, levelAfter(week)) });
+  return t(`plans.outcome.${week.outcome}`, { done, days, next: stepText(plan, levelAfter(week)) });
 }
 
 /** Whether a session counted, and if not, why. */

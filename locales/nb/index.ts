@@ -14,6 +14,8 @@ import csv from './csv.json';
 import places from './places.json';
 import friends from './friends.json';
 import challenges from './challenges.json';
+import groups from './groups.json';
+import events from './events.json';
 import device from './device.json';
 
 export default {
@@ -33,5 +35,7 @@ export default {
   places,
   friends,
   challenges,
+  groups,
+  events,
   device,
 };
