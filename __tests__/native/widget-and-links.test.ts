@@ -1,11 +1,9 @@
-import fs from 'node:fs';
-
+import { LANGUAGES } from '@/core/settings/settings';
 import english from '@/locales/en/device.json';
 
-import { generatedProject, ROOT } from './native-project';
+import { generatedProject } from './native-project';
 
 const RES = 'android/app/src/main/res';
-const LANGUAGES = fs.readdirSync(`${ROOT}/locales`).filter((name) => !name.includes('.'));
 const ADDED = { system: { widgetName: "L'été & co", location: 'Près de "vous"' } };
 
 const project = generatedProject(
@@ -66,14 +64,16 @@ test('the Android widget has a default name, and is woken every half hour', asyn
 });
 
 test.each(LANGUAGES)('the system texts are there in %s', (language) => {
-  const system = { ...english.system, ...require(`@/locales/${language}/device.json`).system };
+  const { system } = require(`@/locales/${language}/device.json`);
   for (const key of ['location', 'photos', 'healthWrite', 'healthRead']) {
     expect(iosStrings(language, 'InfoPlist')).toContain(system[key]);
   }
   expect(iosStrings(language, 'Localizable')).toContain(
     `"${english.system.widgetName}" = "${system.widgetName}";`,
   );
-  expect(project.text(`${RES}/values-b+${language}/strings.xml`)).toContain(system.widgetName);
+  const android = project.text(`${RES}/values-b+${language}/strings.xml`);
+  expect(android).toContain(system.widgetName);
+  expect(android).toContain(system.widgetDescription);
 });
 
 test('a new language needs only its folder, and its punctuation is escaped', () => {

@@ -1,3 +1,5 @@
+import { onLanguageChange } from '@/lib/i18n/i18n';
+import { keepChannelNames } from '@/lib/notifications/channel-names';
 import { onCueAccessChange } from '@/lib/notifications/cue-access';
 import { watchNotifications } from '@/lib/notifications/notification-events';
 
@@ -17,6 +19,8 @@ export function startCues(): () => void {
     watchNotifications(shouldNotificationSound),
     onPlannedCuesChange(refresh),
     onCueAccessChange(refresh),
+    onLanguageChange(refresh),
+    keepChannelNames(),
     sessionSound.subscribe(refresh),
     closeSoundCheck,
   ];

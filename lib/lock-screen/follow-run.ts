@@ -1,7 +1,7 @@
 import { createSerialQueue } from '@/core/serial';
 import type { Run } from '@/core/timer/run';
 import { onForeground } from '@/lib/app-state';
-import { t } from '@/lib/i18n/i18n';
+import { onLanguageChange, t } from '@/lib/i18n/i18n';
 import { causeOf, showNotice } from '@/lib/notices/notices';
 import { savedRun } from '@/lib/timer/run-store';
 
@@ -39,6 +39,7 @@ export function followRun(screen: LockScreen): () => void {
       if (versionOf(run) !== versionOf(previous)) update();
     }),
     onForeground(update),
+    onLanguageChange(update),
   ];
   update();
   return () => stops.forEach((stop) => stop());

@@ -16,7 +16,8 @@ export type Button = 'pause' | 'resume' | 'finish';
 export const ONGOING_ID = ID_PREFIX.ongoing;
 const CHANNEL_ID = 'ongoing_v1';
 
-function createChannel(): Promise<unknown> {
+/** Also renames it, after a change of language. */
+export function createChannel(): Promise<unknown> {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: t('lockScreen.channel'),
     description: t('lockScreen.channelDescription'),

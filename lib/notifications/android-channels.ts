@@ -53,6 +53,13 @@ export async function ensureChannel(kind: NotificationKind): Promise<string> {
   return id;
 }
 
+/** Gives the channels that exist their names in the current language. */
+export async function renameChannels(): Promise<void> {
+  const ids = (await getNotificationChannelsAsync()).map(({ id }) => id);
+  const kinds: NotificationKind[] = [...CUE_KINDS, 'plan_reminder'];
+  await Promise.all(kinds.filter((kind) => ids.includes(channelIdOf(kind))).map(ensureChannel));
+}
+
 /** Whether the user has blocked a cue's channel, made it silent or taken its sound away. */
 export async function hasMutedCueChannel(): Promise<boolean> {
   const cueIds = CUE_KINDS.map(channelIdOf);

@@ -1,5 +1,6 @@
 import { onDatabaseChange } from '@/db/connection';
 import { onForeground } from '@/lib/app-state';
+import { onLanguageChange } from '@/lib/i18n/i18n';
 import { showFailure } from '@/lib/notices/notices';
 
 import { reconcileReminders } from './reminder-schedule';
@@ -14,7 +15,12 @@ export function startPlans(): () => void {
     clearTimeout(timer);
     timer = setTimeout(() => reconcileReminders().catch(showFailure), SETTLE_MS);
   }
-  const stops = [onDatabaseChange(refresh), onForeground(refresh), () => clearTimeout(timer)];
+  const stops = [
+    onDatabaseChange(refresh),
+    onForeground(refresh),
+    onLanguageChange(refresh),
+    () => clearTimeout(timer),
+  ];
   refresh();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,0 +1,4 @@
+/** A browser has no channels. */
+export function keepChannelNames(): () => void {
+  return () => undefined;
+}
