@@ -25,18 +25,19 @@ export function MeetingPlaceField({ optional }: Props): ReactElement {
     fieldState: { error },
   } = useController<{ place: ChosenPlace }, 'place'>({ name: 'place' });
 
-  async function makePublic(place: Place): Promise<boolean> {
-    const agreed = await confirm({
-      title: t('events.place.makePublicTitle', { name: place.name }),
+  const mayMakePublic = ({ name }: Place): Promise<boolean> =>
+    confirm({
+      title: t('events.place.makePublicTitle', { name }),
       message: t('events.place.makePublicMessage'),
       action: t('events.place.makePublic'),
     });
-    return agreed && attempt(() => savePlace({ ...place, isPublic: true }));
-  }
 
   /** The picker lists no private place, but one can be added from it. */
   async function onPick(place: Place): Promise<void> {
-    if (place.isPublic || (await makePublic(place))) onChange({ id: place.id, name: place.name });
+    if (!place.isPublic && !(await mayMakePublic(place))) return;
+    // Before the write, so that a quick save cannot leave the place out.
+    onChange({ id: place.id, name: place.name });
+    if (!place.isPublic) await attempt(() => savePlace({ ...place, isPublic: true }));
   }
 
   return (
