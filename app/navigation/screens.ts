@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+
 import { accountScreens } from '@/app/account/account-screens';
 import { eventFormScreens, eventScreens } from '@/app/events/event-screens';
 import { friendFormScreens, friendsTabScreens } from '@/app/friends/friend-screens';
@@ -6,6 +8,7 @@ import { historyScreens, shareScreens, statsTabScreens } from '@/app/logbook/log
 import { placeScreens } from '@/app/places/place-screens';
 import { planFormScreens, plansTabScreens } from '@/app/plans/plan-screens';
 import { TodayScreen } from '@/app/today/today-screen';
+import { SettingsButton } from '@/components/today/settings-button';
 import type { IconName } from '@/components/ui/icon';
 import { onDemand } from '@/components/ui/on-demand';
 import type { RootRoutes, TabRoutes, TodayTabRoutes } from '@/lib/navigation/routes';
@@ -15,7 +18,12 @@ import type { ScreenEntry, ScreenTable } from './screen-table';
 type Tab = { title: ScreenEntry['title']; icon: IconName; screens: ScreenTable };
 
 const todayTabScreens: ScreenTable<TodayTabRoutes> = {
-  Today: { path: '', title: 'common.tabs.today', component: TodayScreen },
+  Today: {
+    path: '',
+    title: 'common.tabs.today',
+    component: TodayScreen,
+    options: { headerRight: () => createElement(SettingsButton) },
+  },
   Settings: {
     path: 'settings',
     title: 'settings.title',

@@ -39,7 +39,7 @@ export function Stack({ screens }: Props): ReactElement {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(title), ...options }}
+          options={() => ({ title: t(title), ...options })}
         />
       ))}
     </Navigator>

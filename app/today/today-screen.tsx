@@ -1,5 +1,4 @@
-import { useCallback, useLayoutEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, type ReactElement } from 'react';
 
 import { SyncBanner } from '@/components/account/sync-banner';
 import { TodayPlans } from '@/components/plans/today-plans';
@@ -7,11 +6,10 @@ import { RunBanner } from '@/components/timer/run-banner';
 import { RecentSessions } from '@/components/today/recent-sessions';
 import { StartButtons } from '@/components/today/start-buttons';
 import { WeekCard } from '@/components/today/week-card';
-import { IconButton } from '@/components/ui/icon-button';
 import { onDemand } from '@/components/ui/on-demand';
 import { Screen } from '@/components/ui/screen';
 import type { Session } from '@/core/sessions/session';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCurrentPlans } from '@/hooks/plans/use-plan-states';
 import { useLiveRead } from '@/hooks/use-live-read';
 import { useToday } from '@/hooks/use-today';
 import { useIsPro } from '@/lib/billing/subscription';
@@ -28,8 +26,6 @@ const EventAlerts = onDemand(
 );
 
 export function TodayScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const settings = useSettings();
   const today = useToday();
   const isPro = useIsPro();
@@ -37,27 +33,16 @@ export function TodayScreen(): ReactElement {
     useCallback(() => readWeekSummary(settings, today), [settings, today]),
   );
   const sessions = useLiveRead(readRecent);
+  const plans = useCurrentPlans();
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          icon="cog-outline"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-          testID="open-settings"
-        />
-      ),
-    });
-  }, [navigation, t]);
-
-  if (!summary || !sessions) return <Screen />;
+  // All at once, so that a late plan card cannot move a start button from under a thumb.
+  if (!summary || !sessions || !plans) return <Screen />;
   return (
     <Screen>
       <RunBanner />
       <SyncBanner />
       <WeekCard summary={summary} today={today} />
-      <TodayPlans />
+      <TodayPlans states={plans} />
       <StartButtons />
       {isPro && <EventAlerts />}
       <RecentSessions sessions={sessions} />

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/section';
-import { useCurrentPlans } from '@/hooks/plans/use-plan-states';
+import type { PlanState } from '@/lib/plans/plan-reads';
 
 import { TodayPlanCard } from './today-plan-card';
 
-export function TodayPlans(): ReactElement | null {
+type Props = { states: PlanState[] };
+
+export function TodayPlans({ states }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const states = useCurrentPlans();
-  if (!states?.length) return null;
+  if (states.length === 0) return null;
   return (
     <Section title={t('plans.yours', { count: states.length })}>
       {states.map((state) => (

@@ -11,6 +11,9 @@ const WEIGHTS = { 400: Inter_400Regular, 600: Inter_600SemiBold, 700: Inter_700B
 export function loadFonts(): void {
   for (const [weight, file] of Object.entries(WEIGHTS)) {
     const source = `url("${Asset.fromModule(file).uri}")`;
-    document.fonts.add(new FontFace(FONT_FAMILY, source, { weight, display: 'fallback' }));
+    const face = new FontFace(FONT_FAMILY, source, { weight, display: 'fallback' });
+    document.fonts.add(face);
+    // Now, so that the first screen is laid out once. On failure the browser uses its own font.
+    face.load().catch(() => undefined);
   }
 }
