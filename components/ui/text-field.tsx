@@ -34,7 +34,7 @@ export function TextField({
   );
 }
 
-export const fieldStyles = StyleSheet.create({
+const fieldStyles = StyleSheet.create({
   field: {
     ...typography.body,
     minHeight: size.button,

@@ -4,7 +4,7 @@ import { DISPLAY_NAME_MAX_LENGTH, HANDLE_LENGTH, PASSWORD_LENGTH, normalHandle }
 
 const HANDLE = new RegExp(`^[a-z0-9_]{${HANDLE_LENGTH.min},${HANDLE_LENGTH.max}}$`);
 
-export const handleSchema = z
+const handleSchema = z
   .string('account.errors.handle')
   .overwrite(normalHandle)
   .regex(HANDLE, 'account.errors.handle');

@@ -18,19 +18,11 @@ export type SignInReply = {
   serverTime: number;
 };
 
-/** `POST /auth/signup`. The display name starts as the handle unless one is given. */
-export type SignUpRequest = SignInRequest & { displayName?: string };
+/** The reply of `POST /auth/signup` and `POST /auth/recover`. */
 export type SignUpReply = SignInReply & { recoveryCode: string };
 
 /** `POST /auth/recover` sets a new password, signs out every phone and gives a new code. */
 export type RecoverRequest = SignInRequest & { recoveryCode: string };
-export type RecoverReply = SignUpReply;
-
-/** `PUT /me`. */
-export type UpdateMeRequest = { displayName: string };
-
-/** `DELETE /me`. It answers 204, as `POST /auth/signout` does. */
-export type DeleteMeRequest = { password: string };
 
 /** Handles are kept in lower case, and people often type them with an @ in front. */
 export function normalHandle(typed: string): string {

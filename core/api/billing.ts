@@ -4,9 +4,6 @@ export type BillingPlan = (typeof BILLING_PLANS)[number];
 /** `GET /billing/plans`, which needs no token. Empty where purchases are unavailable. */
 export type PlansReply = { plans: BillingPlan[] };
 
-/** `POST /billing/purchase`. Refused with `billing_unavailable` where local billing is off. */
-export type PurchaseRequest = { plan: BillingPlan };
-
 /**
  * The reply of `GET /billing/entitlement`, `POST /billing/purchase`, `POST /billing/restore` and
  * `POST /billing/cancel`.

@@ -9,7 +9,7 @@ export function lowestWins(kind: RecordKind): boolean {
 }
 
 /** What a session enters for a record, in seconds or as a temperature. */
-export function recordValue(session: Session, kind: RecordKind): number | null {
+function recordValue(session: Session, kind: RecordKind): number | null {
   if (kind === 'longestCold') return longestStay(session, 'cold') || null;
   return kind === 'coldestWater' ? session.waterTemp : session.saunaTemp;
 }

@@ -8,7 +8,7 @@ function degreesWithin({ min, max }: Bounds, message: string): z.ZodNumber {
   return z.number(message).min(min, message).max(max, message);
 }
 
-export const placeNameSchema = z
+const placeNameSchema = z
   .string('places.errors.name')
   .trim()
   .min(1, 'places.errors.name')

@@ -9,7 +9,7 @@ export type Preset = (typeof PRESETS)[number];
 export const WEEKS_BOUNDS = { min: 2, max: 12 } as const;
 export const DAYS_BOUNDS = { min: 1, max: 5 } as const;
 export const HOLD_BOUNDS = { min: 30, max: 150 } as const;
-export const DEFAULT_WATER_TEMP: CentiCelsius = 1_000;
+const DEFAULT_WATER_TEMP: CentiCelsius = 1_000;
 
 /** `value` bounds every step, the first and the last alike. `grain` is one tap of a stepper. */
 export type PlanLimits = { value: Bounds; step: Bounds; grain: number };

@@ -5,7 +5,7 @@ import type { Plan } from './plan';
 import { datesOfWeek, judgeWeek, levelAfter, visitsIn, type PlanWeek, type Visit } from './week';
 
 /** After this many weeks away the body has lost the habit, so the plan starts afresh. */
-export const LAPSE_WEEKS = 6;
+const LAPSE_WEEKS = 6;
 
 export type PlanStatus = 'active' | 'finished' | 'lapsed' | 'ended';
 

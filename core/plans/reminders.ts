@@ -6,7 +6,7 @@ import { replay } from './progress';
 import { datesOfWeek } from './week';
 
 /** iOS keeps 64 pending notifications, and the timer's cues may need 48. */
-export const MAX_PENDING_REMINDERS = 16;
+const MAX_PENDING_REMINDERS = 16;
 
 /** `weekdays` run from 1 for Monday, and `time` is a wall time such as `07:30`. */
 export type Reminder = { weekdays: number[]; time: string };

@@ -16,13 +16,13 @@ export function isTimeField(terms: PlanTerms, field: TermsField): boolean {
   return field === 'holdSec' || (field === 'startValue' && terms.type === 'minutes');
 }
 
-export function writeField(terms: PlanTerms, field: TermsField, value: number, unit: Unit): string {
+function writeField(terms: PlanTerms, field: TermsField, value: number, unit: Unit): string {
   if (isTimeField(terms, field)) return formatDuration(value);
   return String(field === 'usualWaterTemp' ? toDegrees(value, unit) : value);
 }
 
 /** `NaN` when the text is empty or unreadable. */
-export function readField(terms: PlanTerms, field: TermsField, text: string, unit: Unit): number {
+function readField(terms: PlanTerms, field: TermsField, text: string, unit: Unit): number {
   if (isTimeField(terms, field)) return parseDuration(text);
   const value = parseDecimal(text) ?? NaN;
   return field === 'usualWaterTemp' ? fromDegrees(value, unit) : value;

@@ -23,7 +23,7 @@ function wholeWithin({ min, max }: Bounds, message: string): z.ZodNumber {
   return z.number(message).int(message).min(min, message).max(max, message);
 }
 
-export const durationSchema = wholeWithin(DURATION_BOUNDS, 'sessions.errors.duration');
+const durationSchema = wholeWithin(DURATION_BOUNDS, 'sessions.errors.duration');
 
 export const temperatureSchemas = {
   waterTemp: wholeWithin(TEMPERATURE_BOUNDS.waterTemp, 'sessions.errors.waterTemp').nullable(),
@@ -31,9 +31,9 @@ export const temperatureSchemas = {
   saunaTemp: wholeWithin(TEMPERATURE_BOUNDS.saunaTemp, 'sessions.errors.saunaTemp').nullable(),
 };
 
-export const noteSchema = z.string().max(NOTE_MAX_LENGTH, 'sessions.errors.note');
+const noteSchema = z.string().max(NOTE_MAX_LENGTH, 'sessions.errors.note');
 
-export function startSchema(now: number): z.ZodNumber {
+function startSchema(now: number): z.ZodNumber {
   return z
     .number('sessions.errors.start')
     .int('sessions.errors.start')

@@ -14,7 +14,7 @@ export function isSameVersion(a: SyncRecord, b: SyncRecord): boolean {
 }
 
 /** The later version. A tie goes by the contents, which puts an edit before a deletion. */
-export function latest(a: SyncRecord, b: SyncRecord): SyncRecord {
+function latest(a: SyncRecord, b: SyncRecord): SyncRecord {
   if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
   return contents(a) >= contents(b) ? a : b;
 }
@@ -37,7 +37,7 @@ function madePrivate(record: SyncRecord): SyncRecord {
 }
 
 /** Settles two edits that were made without sight of each other. Their order does not matter. */
-export function resolveConflict(a: SyncRecord, b: SyncRecord): SyncRecord {
+function resolveConflict(a: SyncRecord, b: SyncRecord): SyncRecord {
   const winner = latest(a, b);
   const wouldExpose = (isPrivate(a) || isPrivate(b)) && !isPrivate(winner);
   return wouldExpose ? madePrivate(winner) : winner;

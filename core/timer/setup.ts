@@ -17,7 +17,7 @@ export type Setup = {
 export type SetupField = Exclude<keyof Setup, 'activity'>;
 
 /** Six of the longest rounds come to the longest session that can be saved. */
-export const SETUP_BOUNDS: Record<SetupField, Bounds> = {
+const SETUP_BOUNDS: Record<SetupField, Bounds> = {
   targetSec: DURATION_BOUNDS,
   leadInSec: { min: 10, max: 600 },
   rounds: { min: 1, max: MAX_ROUND_ENTRIES / 2 },

@@ -5,12 +5,12 @@ import { showFailure, showNotice } from '@/lib/notices/notices';
 import { RefusedError, UnreachableError } from './api-errors';
 
 /** Every limit of the free tier is refused with the same status, whatever its code. */
-export function needsSubscription(error: unknown): error is RefusedError {
+function needsSubscription(error: unknown): error is RefusedError {
   return error instanceof RefusedError && error.status === ERROR_STATUSES.subscription_required;
 }
 
 /** Shows why a call failed. A limit of the free tier opens the Paywall, which names it. */
-export function showApiFailure(error: unknown): void {
+function showApiFailure(error: unknown): void {
   if (needsSubscription(error) && navigationRef.isReady()) {
     navigationRef.navigate('Subscribe', { refusal: error.code });
   } else if (error instanceof RefusedError || error instanceof UnreachableError) {

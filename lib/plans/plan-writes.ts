@@ -10,7 +10,7 @@ import { recordChanges } from '@/lib/sync/record-changes';
 import { putPlanRows, readPlanRows, removePlanRows } from './plan-rows';
 
 /** Adds or replaces plans as the user's own change, within the caller's transaction. */
-export async function writePlans(
+async function writePlans(
   tx: Transaction,
   list: readonly Plan[],
   profileId: number,

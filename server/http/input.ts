@@ -14,7 +14,7 @@ export function firstProblem({ issues: [issue] }: z.ZodError): Omit<Refusal, 'co
   };
 }
 
-export function validated<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+function validated<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (!result.success) throw refusal('invalid_request', firstProblem(result.error));
   return result.data;
