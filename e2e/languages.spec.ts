@@ -4,7 +4,7 @@ import { firstRun, logSession, shown } from './helpers/app';
 
 test('a chosen language is declared on the page, and kept after a reload', async ({ page }) => {
   await firstRun(page);
-  await logSession(page, { waterTemp: '4.5' });
+  await logSession(page, { water: '4.5' });
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
 
   await shown(page, 'open-settings').click();
