@@ -3,8 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const LOCALES = path.join(__dirname, '../locales');
-const fileOf = (language) => path.join(LOCALES, language, 'device.json');
-const read = (language) => JSON.parse(fs.readFileSync(fileOf(language), 'utf8')).system;
+const read = (language) => require(path.join(LOCALES, `${language}.json`)).device.system;
 
 /** What the system shows on the app's behalf, in the language that it falls back to. */
 const english = read('en');
@@ -26,11 +25,12 @@ function nativeStrings(texts) {
   };
 }
 
-/** Expo's `locales`, for every folder in locales/. */
+/** Expo's `locales`, for every catalogue in locales/. */
 const locales = Object.fromEntries(
   fs
     .readdirSync(LOCALES)
-    .filter((language) => fs.existsSync(fileOf(language)))
+    .filter((file) => file.endsWith('.json'))
+    .map((file) => path.basename(file, '.json'))
     .map((language) => [language, nativeStrings({ ...english, ...read(language) })]),
 );
 

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@/core/settings/settings';
 import { CATALOGUES } from '@/locales/catalogues';
-import english from '@/locales/en';
+import english from '@/locales/en.json';
 
 function flatten(node, path = []) {
   if (typeof node === 'string') return [[path.join('.'), node]];

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@/core/settings/settings';
-import english from '@/locales/en/device.json';
+import { device as english } from '@/locales/en.json';
 
 import { generatedProject } from './native-project';
 
@@ -8,7 +8,7 @@ const ADDED = { system: { widgetName: "L'été & co", location: 'Près de "vous"
 
 const project = generatedProject(
   { LINK_DOMAIN: 'rime.example.com', GOOGLE_MAPS_API_KEY: 'maps-key' },
-  { 'locales/fr/device.json': JSON.stringify(ADDED) },
+  { 'locales/fr.json': JSON.stringify({ device: ADDED }) },
 );
 const application = async () => (await project.manifest()).manifest.application[0];
 const iosStrings = (language, file) =>
@@ -64,7 +64,7 @@ test('the Android widget has a default name, and is woken every half hour', asyn
 });
 
 test.each(LANGUAGES)('the system texts are there in %s', (language) => {
-  const { system } = require(`@/locales/${language}/device.json`);
+  const { system } = require(`@/locales/${language}.json`).device;
   for (const key of ['location', 'photos', 'healthWrite', 'healthRead']) {
     expect(iosStrings(language, 'InfoPlist')).toContain(system[key]);
   }

@@ -12,10 +12,10 @@ const PASSWORD = 'cold water 4 degrees';
 
 /** Uses the app in one language. Controls are found by test id or catalogue key, never by English. */
 export async function touristOn(page: Page, language: Language) {
-  const catalogue = createRequire(__filename)(`../../locales/${language}/index.ts`);
+  const catalogue = createRequire(__filename)(`../../locales/${language}.json`);
   const t = await createInstance().init({
     lng: language,
-    resources: { [language]: { translation: catalogue.default } },
+    resources: { [language]: { translation: catalogue } },
     interpolation: { escapeValue: false },
   });
   const find = (id: string) => shown(page, id).first();

@@ -2,7 +2,7 @@ import type { ParseKeys } from 'i18next';
 
 import type { Refusal } from '@/core/api/errors';
 import { t } from '@/lib/i18n/i18n';
-import english from '@/locales/en';
+import english from '@/locales/en.json';
 
 /** A feature words its own codes in its own locale file, under `refusals`. */
 export function refusalMessage({ code, messageKey }: Refusal): string {

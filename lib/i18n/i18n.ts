@@ -5,7 +5,7 @@ import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/core/settings/settings';
 import { CATALOGUES } from '@/locales/catalogues';
-import english from '@/locales/en';
+import english from '@/locales/en.json';
 
 import { groupDigits } from './group-digits';
 import { declarePageLanguage } from './page-language';
