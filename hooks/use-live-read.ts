@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import isEqual from 'react-fast-compare';
 
 import { onDatabaseChange } from '@/db/connection';
 import { useProfile } from '@/lib/profiles/active-profile';
@@ -17,10 +18,13 @@ export function useLiveRead<Value>(read: () => Promise<Value>): Value | undefine
   useFocusEffect(
     useCallback(() => {
       let latest = 0;
+      // Most writes change nothing that this screen shows, and then it is not redrawn.
+      const keep = (next: Outcome<Value>): void =>
+        setOutcome((shown) => (isEqual(shown, next) ? shown : next));
       const refresh = (): void => {
         const turn = ++latest;
         read().then(
-          (value) => turn === latest && setOutcome({ profileId, value }),
+          (value) => turn === latest && keep({ profileId, value }),
           (error: unknown) => turn === latest && setOutcome({ error }),
         );
       };

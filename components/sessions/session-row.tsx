@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +10,11 @@ import { Text } from '@/components/ui/text';
 import { color } from '@/constants/theme';
 import { formatDuration } from '@/core/duration';
 import type { Session } from '@/core/sessions/session';
-import { useSessionActions } from './use-session-actions';
 import { useWhen } from '@/hooks/sessions/use-when';
 import { useFormat } from '@/hooks/use-format';
 
 import { ActivityBadge } from './activity-badge';
+import { useSessionActions } from './use-session-actions';
 
 type Props = { session: Session };
 
@@ -64,7 +65,7 @@ export const SessionRow = memo(function SessionRow({ session }: Props): ReactEle
       )}
     </SwipeRow>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end' },

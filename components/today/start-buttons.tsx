@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +14,7 @@ import { ACTIVITIES } from '@/core/sessions/session';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOpenTimer } from '@/hooks/use-open-timer';
 
-export function StartButtons(): ReactElement {
+export const StartButtons = memo(function StartButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTimer = useOpenTimer();
@@ -47,7 +47,7 @@ export function StartButtons(): ReactElement {
       </Row>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
