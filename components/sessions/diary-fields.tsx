@@ -6,6 +6,7 @@ import { ChipGroup } from '@/components/ui/chip-group';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { VISIBILITIES } from '@/core/sessions/session';
+import { useErrorAt } from '@/hooks/sessions/use-error-at';
 import type { SessionFormApi } from '@/hooks/sessions/use-session-form';
 
 import { FeelPicker } from './feel-picker';
@@ -13,7 +14,9 @@ import { FeelPicker } from './feel-picker';
 type Props = { form: SessionFormApi };
 
 /** How it felt, the note, and who may see the session. */
-export function DiaryFields({ form: { control, errorAt } }: Props): ReactElement {
+export function DiaryFields({ form }: Props): ReactElement {
+  const { control } = form;
+  const errorAt = useErrorAt(form);
   const { t } = useTranslation();
   const visibilities = VISIBILITIES.map((value) => ({
     value,

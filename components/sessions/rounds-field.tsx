@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { color, kindTone } from '@/constants/theme';
 import { DURATION_BOUNDS, MAX_ROUND_ENTRIES } from '@/core/sessions/session';
+import { useErrorAt } from '@/hooks/sessions/use-error-at';
 import type { SessionFormApi } from '@/hooks/sessions/use-session-form';
 
 type Props = { form: SessionFormApi };
@@ -20,7 +21,9 @@ type Props = { form: SessionFormApi };
 const STEP_SEC = { heat: 30, cold: 5 };
 
 /** The stays of a contrast session, in the order that they were done. */
-export function RoundsField({ form: { control, errorAt } }: Props): ReactElement {
+export function RoundsField({ form }: Props): ReactElement {
+  const { control } = form;
+  const errorAt = useErrorAt(form);
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'rounds' });
   const nextPhase = fields.at(-1)?.phase === 'heat' ? 'cold' : 'heat';

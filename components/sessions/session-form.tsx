@@ -1,18 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SessionPlaceField } from '@/components/places/session-place-field';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
-import { color } from '@/constants/theme';
 import type { Session } from '@/core/sessions/session';
-import { useSessionForm } from '@/hooks/sessions/use-session-form';
+import { useSessionForm, type SessionFormApi } from '@/hooks/sessions/use-session-form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { attempt } from '@/lib/notices/notices';
 import { useJustSaved } from '@/lib/sessions/session-writes';
 
 import { DiaryFields } from './diary-fields';
+import { SaveFooter } from './save-footer';
 import { TemperatureFields } from './temperature-fields';
 import { TimingFields } from './timing-fields';
 
@@ -29,10 +28,21 @@ type Props = {
   children?: ReactNode;
 };
 
+const Fields = memo(function Fields({ form }: { form: SessionFormApi }): ReactElement {
+  return (
+    <>
+      <TimingFields form={form} />
+      <SessionPlaceField form={form} />
+      <TemperatureFields form={form} />
+      <DiaryFields form={form} />
+    </>
+  );
+});
+
 export function SessionForm({ initial, onSave, onDelete, onDone, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useSessionForm(initial);
-  const releaseGuard = useLeaveGuard(form.isDirty);
+  const { form, isDirty } = useSessionForm(initial);
+  const releaseGuard = useLeaveGuard(isDirty);
   const leave = (): void => {
     releaseGuard();
     onDone();
@@ -48,28 +58,10 @@ export function SessionForm({ initial, onSave, onDelete, onDone, children }: Pro
   const remove = (): Promise<boolean> =>
     attempt(async () => (await onDelete?.()) === false || leave());
 
-  const footer = (
-    <>
-      {form.hasErrors && (
-        <Text variant="note" color={color.danger} centered>
-          {t('sessions.checkFields')}
-        </Text>
-      )}
-      <Button
-        label={t('common.save')}
-        onPress={save}
-        disabled={form.isSubmitting}
-        testID="session-save"
-      />
-    </>
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={<SaveFooter control={form.control} onSave={save} />}>
       {children}
-      <TimingFields form={form} />
-      <SessionPlaceField form={form} />
-      <TemperatureFields form={form} />
-      <DiaryFields form={form} />
+      <Fields form={form} />
       {onDelete && (
         <Button
           variant="danger"

@@ -6,6 +6,7 @@ import { Section } from '@/components/ui/section';
 import { TemperatureInput } from '@/components/ui/temperature-input';
 import { asksFor } from '@/core/sessions/session-form-schema';
 import { useAirPrefill } from '@/hooks/places/use-air-prefill';
+import { useErrorAt } from '@/hooks/sessions/use-error-at';
 import type { SessionFormApi } from '@/hooks/sessions/use-session-form';
 import { useFormat } from '@/hooks/use-format';
 
@@ -18,7 +19,8 @@ const FIELDS = [
 ] as const;
 
 export function TemperatureFields({ form }: Props): ReactElement[] {
-  const { control, errorAt, original } = form;
+  const { control, original } = form;
+  const errorAt = useErrorAt(form);
   const { t } = useTranslation();
   const { unitSymbol } = useFormat();
   const airHint = useAirPrefill(form) ? t('places.airPrefilled') : undefined;

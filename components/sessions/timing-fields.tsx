@@ -6,6 +6,7 @@ import { DateTimeInput } from '@/components/ui/date-time-input';
 import { DurationInput } from '@/components/ui/duration-input';
 import { Section } from '@/components/ui/section';
 import { DURATION_BOUNDS } from '@/core/sessions/session';
+import { useErrorAt } from '@/hooks/sessions/use-error-at';
 import type { SessionFormApi } from '@/hooks/sessions/use-session-form';
 
 import { ActivityChips } from './activity-chips';
@@ -16,7 +17,8 @@ type Props = { form: SessionFormApi };
 /** What was done, when, and for how long. */
 export function TimingFields({ form }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, errorAt, chooseActivity } = form;
+  const { control, chooseActivity } = form;
+  const errorAt = useErrorAt(form);
   const [activity, rounds] = useWatch({ control, name: ['activity', 'rounds'] });
   const isContrast = activity === 'contrast';
 
