@@ -58,6 +58,18 @@ test('a link shows a group and does not join it', async () => {
   expect(await itemsAt(me, '/groups?mine=joined')).toEqual([]);
 });
 
+test('a joined group is listed once, above the others', async () => {
+  await openScene(server, async ({ me, ada }) => {
+    await addGroup(ada, [me]);
+    await addGroup(ada, [], { name: 'Frost' });
+    return '/groups';
+  });
+  const listed = screen.getAllByTestId('group-row');
+  expect(listed).toHaveLength(2);
+  expect(listed[1]).toHaveTextContent(/Frost/);
+  expect(screen.getByText('Other groups')).toBeVisible();
+});
+
 test('a group is made with a logo and a place, through a lost reply, and then edited', async () => {
   const { me, network } = await openScene(server, () => '/groups');
   expect(screen.getByText('No groups yet')).toBeVisible();

@@ -40,6 +40,8 @@ describe('finding and editing', () => {
     expect(await names(stranger, 'q=%25')).toEqual(['100% <b>ice</b>']);
     expect(await names(stranger, 'mine=joined')).toEqual([]);
     expect(await names(owner, 'mine=organised')).toHaveLength(2);
+    expect(await names(owner, 'mine=none')).toEqual([]);
+    expect(await names(stranger, 'mine=none')).toHaveLength(2);
     expect((await stranger.get('/groups')).bytes.toString()).not.toMatch(
       RegExp(`owner|${owner.id}`),
     );

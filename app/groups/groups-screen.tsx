@@ -23,8 +23,9 @@ export const GroupsScreen = socialScreen(function Groups(): ReactElement {
   const navigation = useAppNavigation();
   const [typed, setTyped] = useState('');
   const text = useSettled(typed.trim());
+  const query = text ? `q=${encodeURIComponent(text)}` : 'mine=none';
   const joined = useServerList<Group>('/groups?mine=joined');
-  const found = useServerList<Group>(`/groups?q=${encodeURIComponent(text)}`, { cached: !text });
+  const found = useServerList<Group>(`/groups?${query}`, { cached: !text });
   const showsJoined = !text && Boolean(joined.value?.length);
 
   const empty = text ? (
@@ -61,11 +62,13 @@ export const GroupsScreen = socialScreen(function Groups(): ReactElement {
           <ServerFrame read={joined}>{rows}</ServerFrame>
         </Section>
       )}
-      <Section title={t(text ? 'groups.results' : 'groups.all')}>
-        <ServerFrame read={found} empty={empty} quiet={showsJoined}>
-          {rows}
-        </ServerFrame>
-      </Section>
+      {!(showsJoined && found.value?.length === 0) && (
+        <Section title={t(text ? 'groups.results' : showsJoined ? 'groups.others' : 'groups.all')}>
+          <ServerFrame read={found} empty={empty} quiet={showsJoined}>
+            {rows}
+          </ServerFrame>
+        </Section>
+      )}
     </Screen>
   );
 });

@@ -29,7 +29,7 @@ export const newGroupSchema = groupSchema.extend({ id: z.uuid() });
 
 export const groupQuery = z.object({
   q: z.string().trim().max(GROUP_NAME_MAX_LENGTH).default(''),
-  mine: z.enum(['joined', 'organised']).optional(),
+  mine: z.enum(['joined', 'organised', 'none']).optional(),
 });
 
 export const roleSchema = z.object({ role: z.enum(ROLES) });

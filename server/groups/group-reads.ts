@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Page } from '@/core/api/page';
@@ -17,7 +17,11 @@ import { logoUrl } from './logos';
 
 const own = alias(groupMembers, 'own');
 
-const MINE = { joined: isNotNull(own.role), organised: ne(own.role, 'member') };
+const MINE = {
+  joined: isNotNull(own.role),
+  organised: ne(own.role, 'member'),
+  none: isNull(own.role),
+};
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- drizzle's builder
 function groupsFor(db: Db, userId: string, which: SQL | undefined) {
