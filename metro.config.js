@@ -8,7 +8,7 @@ config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
-// Metro's tree shaking crashes Reanimated in release builds, so the largest waste is cut by hand.
+// Metro's tree shaking is reported to crash Reanimated, so the largest waste is cut by hand.
 config.resolver.resolveRequest = (context, name, platform) => {
   // zod's own messages, in sixty languages. The schemas answer with the app's keys.
   if (name === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath)) {
