@@ -66,4 +66,13 @@ export const groupsLeg: Leg = {
     await you.page.goto('/events');
     await you.see('event-row');
   },
+  async 'edit-event'(you) {
+    await you.tap('event-row', 'event-edit');
+    await you.see('event-save');
+  },
+  async 'edit-group'(you) {
+    await you.page.goto(groupUrl);
+    await you.tap('group-edit');
+    await you.see('group-save');
+  },
 };
