@@ -62,3 +62,12 @@ test('a second tab says why it cannot open, and opens once the first is closed',
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(shown(second, 'cold-minutes')).toHaveText('3/11');
 });
+
+test('the browser’s Back leads to Today after a reload', async ({ page }) => {
+  await shown(page, 'open-settings').click();
+  await expect(shown(page, 'streak-daily')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'streak-daily')).toBeVisible();
+  await page.goBack();
+  await expect(shown(page, 'streak-count')).toBeVisible();
+});

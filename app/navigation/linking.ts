@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
 
@@ -39,7 +39,5 @@ const linkDomain: unknown = Constants.expoConfig?.extra?.linkDomain;
 export const linking = {
   prefixes: [createURL('/'), ...(typeof linkDomain === 'string' ? [`https://${linkDomain}`] : [])],
   getInitialURL: linkToOpen,
-  // Matching a path first compiles every screen's pattern, which a plain launch can do without.
-  getStateFromPath: (path, options) => (path === '/' ? undefined : getStateFromPath(path, options)),
   config,
 } as LinkingOptions<Routes>;
