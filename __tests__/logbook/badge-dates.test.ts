@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 
 import { addDays } from '@/core/calendar';
-import { badgesFor } from '@/core/logbook/badges';
 import { DEFAULT_SETTINGS } from '@/core/settings/settings';
 import { transact } from '@/db/connection';
 import { sessions as table } from '@/db/schema/sessions';
-import { withEarnedDates } from '@/lib/logbook/badge-dates';
 import { readTotals } from '@/lib/logbook/totals';
 import { loadProfile } from '@/lib/profiles/active-profile';
 import { writeSessions } from '@/lib/sessions/session-writes';
@@ -17,8 +15,7 @@ const add = (log) => transact((tx) => writeSessions(tx, log));
 
 async function readBadges(rule = {}) {
   const settings = { ...DEFAULT_SETTINGS, ...rule };
-  const { achievements } = await readTotals(settings, '2027-01-06');
-  return withEarnedDates(badgesFor(achievements), settings);
+  return (await readTotals(settings, '2027-01-06')).badges;
 }
 
 async function readDates(rule = {}) {

@@ -37,7 +37,7 @@ export function StatsScreen(): ReactElement {
       <SubscriberSection feature="trends">
         <Trends />
       </SubscriberSection>
-      <Badges achievements={totals.achievements} />
+      <Badges badges={totals.badges} />
     </Screen>
   );
 }

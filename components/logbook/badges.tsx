@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,14 +7,12 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { color, kindTone, radius, space } from '@/constants/theme';
-import { BADGE_GROUPS, badgesFor, type Achievements, type BadgeGroup } from '@/core/logbook/badges';
+import { BADGE_GROUPS, type BadgeGroup } from '@/core/logbook/badges';
 import { useAccent } from '@/hooks/use-accent';
 import { useFormat } from '@/hooks/use-format';
-import { useLiveRead } from '@/hooks/use-live-read';
-import { withEarnedDates, type DatedBadge } from '@/lib/logbook/badge-dates';
-import { useSettings } from '@/lib/settings/settings';
+import type { DatedBadge } from '@/lib/logbook/badge-dates';
 
-type Props = { achievements: Achievements };
+type Props = { badges: DatedBadge[] };
 
 const LOOKS: Record<BadgeGroup, { icon: IconName; fill?: string }> = {
   sessions: { icon: 'waves' },
@@ -24,15 +22,10 @@ const LOOKS: Record<BadgeGroup, { icon: IconName; fill?: string }> = {
   days: { icon: 'calendar-check' },
 };
 
-export function Badges({ achievements }: Props): ReactElement | null {
+export function Badges({ badges }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const accent = useAccent();
-  const settings = useSettings();
-  const badges = useLiveRead(
-    useCallback(() => withEarnedDates(badgesFor(achievements), settings), [achievements, settings]),
-  );
-  if (!badges) return null;
 
   const medal = ({ group, threshold, earned, earnedOn }: DatedBadge): ReactElement => {
     const { icon, fill = accent.solid } = LOOKS[group];

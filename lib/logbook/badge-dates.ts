@@ -3,14 +3,15 @@ import { count, inArray, sql } from 'drizzle-orm';
 import { daysBetween, type LocalDate } from '@/core/calendar';
 import { wholeMinutes } from '@/core/duration';
 import type { Badge } from '@/core/logbook/badges';
-import { countingMondays, weekCounts, type WeekRule, type WeekTotals } from '@/core/streaks/streak';
+import { weekCounts, type WeekRule, type WeekTotals } from '@/core/streaks/streak';
 import { db } from '@/db/connection';
 import { sessions } from '@/db/schema/sessions';
-import { readSessionDays, readWeekTotals } from '@/lib/sessions/session-reads';
 import { ownSessions } from '@/lib/sessions/session-rows';
 
 export type DatedBadge = Badge & { earnedOn?: LocalDate };
 
+/** The weeks with a session, the Mondays of those that count, and the days with a session. */
+type Periods = { weeks: WeekTotals[]; mondays: LocalDate[]; days: LocalDate[] };
 type DayTotals = WeekTotals & { day: LocalDate };
 type Goal = (totals: WeekTotals) => boolean;
 /** The week in which a badge was earned, the totals before that week, and what they had to reach. */
@@ -67,10 +68,11 @@ function readDaysOf(mondays: LocalDate[]): Promise<DayTotals[]> {
 }
 
 /** Weekly totals find the week in which each badge was earned, and only those are read by day. */
-export async function withEarnedDates(badges: Badge[], rule: WeekRule): Promise<DatedBadge[]> {
-  const [weeks, days] = await Promise.all([readWeekTotals(), readSessionDays()]);
-  const mondays = countingMondays(weeks, rule);
-
+export async function withEarnedDates(
+  badges: Badge[],
+  rule: WeekRule,
+  { weeks, mondays, days }: Periods,
+): Promise<DatedBadge[]> {
   const crossings = badges.map(({ group, threshold, earned }): Crossing | undefined => {
     if (!earned || group === 'days') return undefined;
     if (group === 'weeks') {
