@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import type { Person } from '@/core/api/account';
 import { useServerWrite } from '@/hooks/social/use-server-write';
-import { confirm } from '@/lib/dialogs/confirm';
 import { RELATION_CHANGES, type RelationChange } from '@/lib/friends/relation-changes';
 
 type Props = { person: Person; change: RelationChange };
@@ -24,20 +23,20 @@ export function RelationButton({ person, change }: Props): ReactElement {
   const { write, busy } = useServerWrite();
   const label = t(`friends.actions.${change}`);
 
-  const onPress = async (): Promise<void> => {
-    if (change === 'remove' || change === 'block') {
-      const title = t(`friends.questions.${change}.title`, { name: person.displayName });
-      const message = t(`friends.questions.${change}.message`);
-      if (!(await confirm({ title, message, action: label }))) return;
-    }
-    await write(() => RELATION_CHANGES[change](person));
-  };
+  const question =
+    change === 'remove' || change === 'block'
+      ? {
+          title: t(`friends.questions.${change}.title`, { name: person.displayName }),
+          message: t(`friends.questions.${change}.message`),
+          action: label,
+        }
+      : undefined;
 
   return (
     <Button
       variant={VARIANTS[change]}
       label={label}
-      onPress={onPress}
+      onPress={() => write(() => RELATION_CHANGES[change](person), question)}
       disabled={busy}
       testID={`${change}-${person.handle}`}
     />

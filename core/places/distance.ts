@@ -20,3 +20,8 @@ export function nearestFirst<Item extends Coordinates>(
 ): Item[] {
   return [...items].sort((a, b) => distanceKm(from, a) - distanceKm(from, b));
 }
+
+/** All that a server is told of where someone is: about a kilometre. */
+export function roughPosition({ lat, lon }: Coordinates): Record<keyof Coordinates, string> {
+  return { lat: lat.toFixed(2), lon: lon.toFixed(2) };
+}

@@ -4,7 +4,7 @@ import type { Refusal } from '@/core/api/errors';
 import { t } from '@/lib/i18n/i18n';
 import english from '@/locales/en.json';
 
-/** A feature words its own codes in its own locale file, under `refusals`. */
+/** A feature words its own codes in its own part of the catalogue, under `refusals`. */
 export function refusalMessage({ code, messageKey }: Refusal): string {
   const keys = Object.keys(english).map((feature) => `${feature}.refusals.${code}`);
   const defaultValue = t('account.unknownRefusal', { code });

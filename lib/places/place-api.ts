@@ -1,4 +1,5 @@
 import type { PlacesReply, WaterReading as ServedReading, WaterReply } from '@/core/api/places';
+import { roughPosition } from '@/core/places/distance';
 import type { BathingPlace, Coordinates } from '@/core/places/place';
 import { latestWater } from '@/core/places/readings';
 import type { WaterReading } from '@/core/safety/guidance';
@@ -17,9 +18,8 @@ function sharedWater(readings: readonly (ServedReading | null)[]): WaterReading 
   return latestWater(shared, Date.now());
 }
 
-/** The server learns the position only to about a kilometre. */
 export async function searchPlaces(q: string, near: Coordinates | null): Promise<BathingPlace[]> {
-  const query = { q: q || null, lat: near?.lat.toFixed(2), lon: near?.lon.toFixed(2) };
+  const query = { q: q || null, ...(near && roughPosition(near)) };
   const { places } = await callApi<PlacesReply>('GET', '/places', { query });
   return places.map(({ latestWater: reading, ...place }) => ({
     ...place,

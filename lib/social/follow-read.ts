@@ -1,3 +1,4 @@
+import isEqual from 'react-fast-compare';
 import { AppState } from 'react-native';
 
 import type { Page } from '@/core/api/page';
@@ -37,9 +38,6 @@ export type Follower<Reply> = {
 const SLOW_MS = 3_000;
 
 const cursorAfter = (page: unknown): string | null => (page as Page<unknown>).next ?? null;
-
-const isSame = (one: unknown, other: unknown): boolean =>
-  JSON.stringify(one) === JSON.stringify(other);
 
 function withCursor(path: string, cursor: string | null): string {
   if (cursor === null) return path;
@@ -89,10 +87,10 @@ export function followRead<Reply>(
       if (pages.length > 0 && cursor === null) break;
       const answer = await askServer<Reply>('GET', withCursor(path, cursor));
       if (answer.status !== 'ok') return fail(answer);
-      const isUnchanged = isPoll && cursor === null && isSame(answer.reply, state.pages[0]);
+      const isUnchanged = isPoll && cursor === null && isEqual(answer.reply, state.pages[0]);
       pages.push(...(isUnchanged ? state.pages : [answer.reply]));
     } while (pages.length < count && isCurrent());
-    const changed = !isSame(pages, state.pages);
+    const changed = !isEqual(pages, state.pages);
     if (changed) remember(pages[0] ?? null);
     if (changed || state.offline || state.refusal) update({ pages, offline: false, refusal: null });
   };
