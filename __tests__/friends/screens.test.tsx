@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { SERVER_URL, signUpOnPhone } from '@/__tests__/helpers/account';
@@ -180,19 +180,32 @@ test('a friend is invited later, and a second free challenge opens the Paywall',
   expect(screen.getByTestId('buy-monthly')).toBeVisible();
 });
 
-test('an invitation is joined, shows the leaderboard, and is left', async () => {
-  const { owner } = await openWith('/friends', async (scene) => {
-    await friendWithDip(scene);
-    await scene.ada.post('/challenges', {
-      id: randomUUID(),
-      metric: 'sessions',
-      goal: 1,
-      startsOn: '2027-01-04',
-      endsOn: '2027-01-10',
-      timeZone: 'Europe/Oslo',
-      inviteeIds: [scene.owner.id],
-    });
+async function invitedToChallenge(scene) {
+  await friendWithDip(scene);
+  await scene.ada.post('/challenges', {
+    id: randomUUID(),
+    metric: 'sessions',
+    goal: 1,
+    startsOn: '2027-01-04',
+    endsOn: '2027-01-10',
+    timeZone: 'Europe/Oslo',
+    inviteeIds: [scene.owner.id],
   });
+}
+
+test('an invitation is declined once, however fast the taps come', async () => {
+  const { owner } = await openWith('/friends', invitedToChallenge);
+  await tap('challenge-row');
+  fireEvent.press(screen.getByTestId('challenge-decline'));
+  expect(screen.getByTestId('challenge-decline')).toBeDisabled();
+  await pass(1_000);
+  expect(screen.getByTestId('new-challenge')).toBeVisible();
+  expect(screen.queryByTestId('challenge-row')).toBeNull();
+  expect(await itemsAt(owner, '/challenges')).toEqual([]);
+});
+
+test('an invitation is joined, shows the leaderboard, and is left', async () => {
+  const { owner } = await openWith('/friends', invitedToChallenge);
   expect(screen.getByTestId('challenge-row')).toHaveTextContent(/You are invited/);
   await tap('challenge-row');
   await tap('challenge-join');

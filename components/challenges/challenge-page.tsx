@@ -12,9 +12,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 import { callApi } from '@/lib/api/call-api';
-import { attemptOnline } from '@/lib/api/show-api-failure';
 import { datesText, goalText, statusText } from '@/lib/challenges/challenge-words';
-import { confirm } from '@/lib/dialogs/confirm';
 
 import { Members } from './members';
 
@@ -29,11 +27,13 @@ export function ChallengePage({ challenge }: Props): ReactElement {
   const { id, invitedBy } = challenge;
 
   const leave = async (): Promise<void> => {
-    if (await attemptOnline(() => callApi('POST', `/challenges/${id}/leave`))) navigation.goBack();
+    await callApi('POST', `/challenges/${id}/leave`);
+    navigation.goBack();
   };
-  const askToLeave = async (): Promise<void> => {
-    const [title, message] = [t('challenges.leaveTitle'), t('challenges.leaveMessage')];
-    if (await confirm({ title, message, action: t('challenges.leave') })) await leave();
+  const leaveQuestion = {
+    title: t('challenges.leaveTitle'),
+    message: t('challenges.leaveMessage'),
+    action: t('challenges.leave'),
   };
 
   return (
@@ -61,7 +61,8 @@ export function ChallengePage({ challenge }: Props): ReactElement {
           <Button
             variant="secondary"
             label={t('challenges.decline')}
-            onPress={leave}
+            onPress={() => write(leave)}
+            disabled={busy}
             testID="challenge-decline"
           />
         </Section>
@@ -71,7 +72,8 @@ export function ChallengePage({ challenge }: Props): ReactElement {
           <Button
             variant="danger"
             label={t('challenges.leave')}
-            onPress={askToLeave}
+            onPress={() => write(leave, leaveQuestion)}
+            disabled={busy}
             testID="challenge-leave"
           />
         </>
