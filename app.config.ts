@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import linkedPaths from './core/api/linked-paths.json';
 import { english, locales } from './plugins/system-texts';
 
 // Build settings: see docs/building.md.
@@ -17,9 +18,6 @@ if (!Number.isInteger(BUILD_NUMBER) || BUILD_NUMBER < 1) {
 if (LINK_DOMAIN && !/^[a-z\d-]+(\.[a-z\d-]+)+$/.test(LINK_DOMAIN)) {
   throw new Error(`LINK_DOMAIN must look like rime.example.com, but it is "${LINK_DOMAIN}".`);
 }
-
-/** The pages that open in the app. The server's association file lists the same ones for iOS. */
-const LINKED_PATHS = ['/challenges/', '/events/', '/friends', '/groups/'];
 
 const BLUE = '#2563EB';
 const WHITE = '#FFFFFF';
@@ -73,7 +71,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: LINKED_PATHS.map((pathPrefix) => ({
+            data: linkedPaths.map((pathPrefix) => ({
               scheme: 'https',
               host: LINK_DOMAIN,
               pathPrefix,

@@ -1,8 +1,8 @@
 import { Hono } from 'hono';
 
-import type { Config } from './config';
+import linkedPaths from '@/core/api/linked-paths.json';
 
-const LINKED_PATHS = ['/challenges/*', '/events/*', '/friends*', '/groups/*'];
+import type { Config } from './config';
 
 /** The files by which iOS and Android check that this domain's links may open the app. */
 export function appLinks({ APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Config): Hono {
@@ -11,7 +11,7 @@ export function appLinks({ APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Config)
     const details = [
       {
         appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`],
-        components: LINKED_PATHS.map((path) => ({ '/': path })),
+        components: linkedPaths.map((prefix) => ({ '/': `${prefix}*` })),
       },
     ];
     app.get('/apple-app-site-association', (c) => c.json({ applinks: { details } }));

@@ -14,6 +14,7 @@ const INPUTS = [
   'app.config.ts',
   'react-native.config.js',
   'assets',
+  'core/api/linked-paths.json',
   'locales',
   'plugins',
 ];
