@@ -1,9 +1,9 @@
+import isEqual from 'react-fast-compare';
+
 import type { Me } from '@/core/api/account';
 import { callApi } from '@/lib/api/call-api';
 import { useProfile } from '@/lib/profiles/active-profile';
 import { updateProfile } from '@/lib/profiles/update-profile';
-
-const isSame = (a: Me | null, b: Me | null): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** Learns of a new name, a purchase on another phone, or a lapse. */
 export async function refreshUser(): Promise<void> {
@@ -11,8 +11,8 @@ export async function refreshUser(): Promise<void> {
   if (!profile.signedIn) return;
   const user = await callApi<Me>('GET', '/me');
   // A purchase made during the request is newer than its reply.
-  const isOvertaken = !isSame(profile.user, useProfile.getState().user);
-  if (!isOvertaken && !isSame(profile.user, user)) await updateProfile(profile.id, { user });
+  const isOvertaken = !isEqual(profile.user, useProfile.getState().user);
+  if (!isOvertaken && !isEqual(profile.user, user)) await updateProfile(profile.id, { user });
 }
 
 export async function renameUser(displayName: string): Promise<void> {
