@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { color } from '@/constants/theme';
 import type { Challenge } from '@/core/challenges/challenge';
 import { useServerWrite } from '@/hooks/social/use-server-write';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 import { callApi } from '@/lib/api/call-api';
@@ -20,16 +19,12 @@ type Props = { challenge: Challenge };
 
 export function ChallengePage({ challenge }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const { write, busy } = useServerWrite();
+  const { write, writeAndGoBack, busy } = useServerWrite();
   const { id, invitedBy } = challenge;
 
-  const leave = async (): Promise<void> => {
-    await callApi('POST', `/challenges/${id}/leave`);
-    navigation.goBack();
-  };
+  const leave = (): Promise<unknown> => callApi('POST', `/challenges/${id}/leave`);
   const leaveQuestion = {
     title: t('challenges.leaveTitle'),
     message: t('challenges.leaveMessage'),
@@ -61,7 +56,7 @@ export function ChallengePage({ challenge }: Props): ReactElement {
           <Button
             variant="secondary"
             label={t('challenges.decline')}
-            onPress={() => write(leave)}
+            onPress={() => writeAndGoBack(leave)}
             disabled={busy}
             testID="challenge-decline"
           />
@@ -72,7 +67,7 @@ export function ChallengePage({ challenge }: Props): ReactElement {
           <Button
             variant="danger"
             label={t('challenges.leave')}
-            onPress={() => write(leave, leaveQuestion)}
+            onPress={() => writeAndGoBack(leave, leaveQuestion)}
             disabled={busy}
             testID="challenge-leave"
           />

@@ -58,23 +58,18 @@ export function GroupEntrance({ group: { id, role } }: Props): ReactElement {
 
 export function LeaveButton({ group: { id, name, role, memberCount } }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { write, busy } = useServerWrite();
+  const { writeAndGoBack, busy } = useServerWrite();
   const leaver = role === 'owner' ? 'owner' : 'member';
   const question = {
     title: t('groups.leaveTitle', { name }),
     message: t(`groups.leaveMessage.${memberCount === 1 ? 'last' : leaver}`),
     action: t('groups.leave'),
   };
-  const leave = async (): Promise<void> => {
-    await callApi('POST', `/groups/${id}/leave`);
-    navigation.goBack();
-  };
   return (
     <Button
       variant="danger"
       label={t('groups.leave')}
-      onPress={() => write(leave, question)}
+      onPress={() => writeAndGoBack(() => callApi('POST', `/groups/${id}/leave`), question)}
       disabled={busy}
       testID="group-leave"
     />
